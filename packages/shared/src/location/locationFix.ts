@@ -1,0 +1,26 @@
+import type { LatLon } from "../geo";
+
+/** The worst horizontal accuracy that is trusted for recording, marking camp and closure edges. */
+export const MAX_FIX_ACCURACY_M = 30;
+export const STALE_FIX_AGE_MS = 30_000;
+export const MAX_MARKING_FIX_AGE_MS = 10_000;
+
+export interface LocationFix extends LatLon {
+  /** Epoch milliseconds. */
+  t: number;
+  /** Meters above sea level. */
+  altM: number | null;
+  speedMps: number | null;
+  /** Direction of travel, clockwise from true north. */
+  courseDeg: number | null;
+  accuracyM: number;
+}
+
+export function isFixStale(fix: LocationFix, nowMs: number): boolean {
+  return nowMs - fix.t > STALE_FIX_AGE_MS;
+}
+
+/** Tests whether `fix` is recent and accurate enough to store as the rider's position unasked. */
+export function isFixMarkable(fix: LocationFix, nowMs: number): boolean {
+  return nowMs - fix.t < MAX_MARKING_FIX_AGE_MS && fix.accuracyM <= MAX_FIX_ACCURACY_M;
+}

@@ -1,0 +1,5 @@
+export * from "./camp";
+export * from "./position";
+export * from "./settings";
+export * from "./track";
+export * from "./waypoint";
