@@ -1,0 +1,2 @@
+export * from "./recorder";
+export type { RideFix, RidePoint } from "./ridePoint";
