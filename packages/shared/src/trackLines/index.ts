@@ -1,0 +1,3 @@
+export * from "./buildTrackLines";
+export * from "./simplifyLine";
+export type * from "./types";
