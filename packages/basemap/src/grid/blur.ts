@@ -1,0 +1,52 @@
+import { clamp } from "./interpolation";
+
+function blurRows(values: Float32Array, width: number, radiusPx: number): Float32Array {
+  const blurred = new Float32Array(values.length);
+  const scale = 1 / (2 * radiusPx + 1);
+  for (let first = 0; first < values.length; first += width) {
+    const last = first + width - 1;
+    let sum = 0;
+    for (let offset = -radiusPx; offset < radiusPx; offset++) {
+      sum += values[clamp(first + offset, first, last)] ?? 0;
+    }
+    for (let index = first; index <= last; index++) {
+      sum += values[Math.min(index + radiusPx, last)] ?? 0;
+      blurred[index] = sum * scale;
+      sum -= values[Math.max(index - radiusPx, first)] ?? 0;
+    }
+  }
+  return blurred;
+}
+
+function blurColumns(values: Float32Array, width: number, radiusPx: number): Float32Array {
+  const blurred = new Float32Array(values.length);
+  const scale = 1 / (2 * radiusPx + 1);
+  const lastRow = values.length / width - 1;
+  // One running sum for each column keeps the reads in memory order.
+  const sums = new Float64Array(width);
+  for (let row = -radiusPx; row < radiusPx; row++) {
+    const start = clamp(row, 0, lastRow) * width;
+    for (let column = 0; column < width; column++) {
+      sums[column] = (sums[column] ?? 0) + (values[start + column] ?? 0);
+    }
+  }
+  for (let row = 0; row <= lastRow; row++) {
+    const addedStart = Math.min(row + radiusPx, lastRow) * width;
+    const removedStart = Math.max(row - radiusPx, 0) * width;
+    for (let column = 0; column < width; column++) {
+      const sum = (sums[column] ?? 0) + (values[addedStart + column] ?? 0);
+      blurred[row * width + column] = sum * scale;
+      sums[column] = sum - (values[removedStart + column] ?? 0);
+    }
+  }
+  return blurred;
+}
+
+/**
+ * Approximates a Gaussian blur with a sigma of 0.82 * `radiusPx` by two box blurs. Each result
+ * depends on the values within 2 * `radiusPx`. `radiusPx` is an integer, and `values` holds no NaN.
+ */
+export function blurGrid(values: Float32Array, width: number, radiusPx: number): Float32Array {
+  const horizontal = blurRows(blurRows(values, width, radiusPx), width, radiusPx);
+  return blurColumns(blurColumns(horizontal, width, radiusPx), width, radiusPx);
+}

@@ -1,0 +1,50 @@
+import { clamp, lerp } from "../grid/interpolation";
+
+/** An sRGB color with channels from 0 to 255. */
+export interface Color {
+  red: number;
+  green: number;
+  blue: number;
+}
+
+function createColor(hex: number): Color {
+  return { red: hex >> 16, green: (hex >> 8) & 0xff, blue: hex & 0xff };
+}
+
+/** Fills tiles outside the bounds. The map uses the same color as its background. */
+export const BACKGROUND_COLOR = createColor(0xcdbda3);
+export const SAND_COLOR = createColor(0xecca94);
+export const SHADOW_COLOR = createColor(0x6e4526);
+export const HIGHLIGHT_COLOR = createColor(0xfff6de);
+export const SLIP_FACE_COLOR = createColor(0xc4521c);
+
+/** The reflectance assumed where none was measured: open desert. */
+export const DEFAULT_REFLECTANCE = 0.135;
+
+const DARKEST_STOP = { reflectance: 0.05, color: createColor(0xa9a390) };
+/** From fields, water and dark rock, through gravel, to dune sand. */
+const REFLECTANCE_STOPS = [
+  { reflectance: 0.11, color: createColor(0xbfb39e) },
+  { reflectance: 0.16, color: BACKGROUND_COLOR },
+  { reflectance: 0.195, color: createColor(0xd9c5a2) },
+  { reflectance: 0.22, color: SAND_COLOR },
+  { reflectance: 0.27, color: createColor(0xf2d29d) },
+];
+
+/** Returns the relief palette's color for ground of a reflectance from 0 to 1. */
+export function getReliefColor(reflectance: number): Color {
+  let lower = DARKEST_STOP;
+  for (const upper of REFLECTANCE_STOPS) {
+    if (reflectance < upper.reflectance) {
+      const range = upper.reflectance - lower.reflectance;
+      const fraction = clamp((reflectance - lower.reflectance) / range, 0, 1);
+      return {
+        red: lerp(lower.color.red, upper.color.red, fraction),
+        green: lerp(lower.color.green, upper.color.green, fraction),
+        blue: lerp(lower.color.blue, upper.color.blue, fraction),
+      };
+    }
+    lower = upper;
+  }
+  return lower.color;
+}
