@@ -1,0 +1,3 @@
+export * from "./localTime";
+export * from "./sunTimes";
+export * from "./uvIndex";

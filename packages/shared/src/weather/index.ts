@@ -1,0 +1,4 @@
+export * from "./alerts";
+export * from "./conditionKind";
+export * from "./weatherCache";
+export * from "./weatherView";
