@@ -1,0 +1,44 @@
+import { PLACES } from "./places";
+import { sortPlacesByName } from "./sorting";
+import type { Place } from "./types";
+
+/** Splits text into lower-case words and numbers, without accents or apostrophes. */
+function tokenizeText(text: string): string[] {
+  const normalizedText = text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'‘’`´]/g, "");
+  return normalizedText.match(/\p{L}+|\d+/gu) ?? [];
+}
+
+/** Scores `name` from 0 (no match) to 4 (equal). Tokens are joined so that spacing is ignored. */
+function scoreName(name: string, queryTokens: readonly string[]): number {
+  const nameTokens = tokenizeText(name);
+  const joinedName = nameTokens.join("");
+  const joinedQuery = queryTokens.join("");
+  if (joinedName === joinedQuery) return 4;
+  if (joinedName.startsWith(joinedQuery)) return 3;
+  const hasEveryToken = queryTokens.every((queryToken) =>
+    nameTokens.some((nameToken) => nameToken.startsWith(queryToken)),
+  );
+  if (hasEveryToken) return 2;
+  return joinedName.includes(joinedQuery) ? 1 : 0;
+}
+
+function scorePlace(place: Place, queryTokens: readonly string[]): number {
+  return Math.max(...[place.name, ...place.aliases].map((name) => scoreName(name, queryTokens)));
+}
+
+/**
+ * Returns the places whose name or alias matches `query`, best match first and then by name.
+ * Case, accents, punctuation and spacing are ignored. A query with no letter or digit matches nothing.
+ */
+export function searchPlaces(query: string): Place[] {
+  const queryTokens = tokenizeText(query);
+  if (queryTokens.length === 0) return [];
+  return sortPlacesByName(PLACES)
+    .map((place) => ({ place, score: scorePlace(place, queryTokens) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({ place }) => place);
+}
