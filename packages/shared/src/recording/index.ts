@@ -1,2 +1,3 @@
+export * from "./liveLine";
 export * from "./recorder";
 export type { RideFix, RidePoint } from "./ridePoint";

@@ -69,11 +69,12 @@ export function updateStatistics(state: StatisticsState, point: RidePoint): Stat
   const recentPoints = isSameSegment ? advanceWindow(state.recentPoints, point) : [point];
   const climb = isSameSegment ? state.climb : endRise(state.climb);
   const distanceM = state.distanceM + stepM;
+  const altitudeM = computeMeanAltitudeM(point, recentPoints);
   return {
     distanceM,
     movingTimeS: state.movingTimeS + stepTimeS,
     topSpeed: updateTopSpeed(state.topSpeed, point, recentPoints),
-    climb: updateClimb(climb, computeMeanAltitudeM(point, recentPoints)),
+    climb: altitudeM === null ? climb : updateClimb(climb, { distanceM, altitudeM }),
     recentPoints,
   };
 }
