@@ -2,13 +2,16 @@ import { PLACES } from "./places";
 import { sortPlacesByName } from "./sorting";
 import type { Place } from "./types";
 
+/** Ranks a match on an alias just below an equal match on a name. */
+const ALIAS_PENALTY = 0.5;
+
 /** Splits text into lower-case words and numbers, without accents or apostrophes. */
 function tokenizeText(text: string): string[] {
   const normalizedText = text
     .normalize("NFD")
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’`´]/g, "");
-  return normalizedText.match(/\p{L}+|\d+/gu) ?? [];
+  return normalizedText.match(/[a-z]+|\d+/g) ?? [];
 }
 
 /** Scores `name` from 0 (no match) to 4 (equal). Tokens are joined so that spacing is ignored. */
@@ -26,7 +29,8 @@ function scoreName(name: string, queryTokens: readonly string[]): number {
 }
 
 function scorePlace(place: Place, queryTokens: readonly string[]): number {
-  return Math.max(...[place.name, ...place.aliases].map((name) => scoreName(name, queryTokens)));
+  const aliasScores = place.aliases.map((alias) => scoreName(alias, queryTokens) - ALIAS_PENALTY);
+  return Math.max(scoreName(place.name, queryTokens), ...aliasScores);
 }
 
 /**
