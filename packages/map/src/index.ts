@@ -1,1 +1,4 @@
+export * from "./selectMapRenderer";
+export * from "./styles";
+export * from "./tileSource";
 export type * from "./types";

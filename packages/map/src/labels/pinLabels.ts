@@ -1,0 +1,35 @@
+import { projectPosition } from "../camera/projection";
+import { PIN_DIAMETER } from "../markers/markerSizes";
+import type { MapPin } from "../types";
+import { createRectangle, LABEL_GAP, type LabelSpace, type MapLabel } from "./labelSpace";
+import { createLabelText, type LabelText } from "./labelText";
+
+/** Slightly more than LABEL_GAP, so that rounding cannot make a label collide with its own pin. */
+const LABEL_TOP_OFFSET = PIN_DIAMETER / 2 + LABEL_GAP + 0.01;
+
+/** Keeps each text's identity between layouts, so that an unchanged label is not rendered again. */
+const textCache = new WeakMap<MapPin, LabelText>();
+
+function getPinText(pin: MapPin): LabelText {
+  const text = textCache.get(pin) ?? createLabelText(pin.label);
+  textCache.set(pin, text);
+  return text;
+}
+
+/** Places names below their pins in order of priority, and omits those that would collide. */
+export function placePinLabels(pins: readonly MapPin[], space: LabelSpace): MapLabel[] {
+  const rankedPins = pins
+    .filter((pin) => pin.icon !== null)
+    .sort((first, second) => second.labelPriority - first.labelPriority);
+
+  const labels: MapLabel[] = [];
+  for (const pin of rankedPins) {
+    const text = getPinText(pin);
+    const offsetY = LABEL_TOP_OFFSET + text.height / 2;
+    const { x, y } = space.convertToScreen(projectPosition(pin));
+    if (space.claimRectangle(createRectangle({ x, y: y + offsetY }, text))) {
+      labels.push({ lat: pin.lat, lon: pin.lon, featureId: pin.id, kind: "pin", text, offsetY });
+    }
+  }
+  return labels;
+}

@@ -1,0 +1,1 @@
+export { NativeMapView } from "./NativeMapView";
