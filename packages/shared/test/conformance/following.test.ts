@@ -1,0 +1,41 @@
+import { readFileSync } from "node:fs";
+import { buildFollowRoute } from "../../src/following";
+import { parseTrackFile } from "../../src/trackFiles";
+import { buildFix, replayFixes } from "../following/builders";
+import { addGpsDrift } from "../following/gpsDrift";
+
+async function readPoints(fileName: string) {
+  const bytes = readFileSync(
+    `${process.env.REFERENCE_DATA_DIRECTORY}/tracks/recordings/${fileName}`,
+  );
+  return (await parseTrackFile(bytes)).tracks.flatMap((track) => track.points);
+}
+
+describe.each([
+  "bicycle-garmin-edge-800.gpx",
+  "bicycle-lezyne-jump.gpx",
+  "car-1hz-gaps.gpx",
+  "car-highway-multi-day.gpx",
+  "car-visnjan.gpx",
+  "logger-long-stops.gpx",
+  "logger-position-jump.gpx",
+  "mixed-1hz-stops.gpx",
+])("following %s with GPS drift", (fileName) => {
+  test.each(["forward", "reverse"] as const)(
+    "keeps remainingM within 200 m in the %s direction",
+    async (direction) => {
+      const route = buildFollowRoute(await readPoints(fileName), direction);
+      if (!route) throw new Error(`${fileName} must contain a track`);
+      const fixes = route.vertices.map(({ lat, lon }, index) =>
+        buildFix([0, 0], { lat, lon, t: index * 1000 }),
+      );
+
+      const { readings } = replayFixes(route, addGpsDrift(fixes, 5));
+
+      const errorsM = readings.map(({ completedM }, index) =>
+        Math.abs(completedM - route.vertices[index].alongTrackM),
+      );
+      expect(Math.max(...errorsM)).toBeLessThan(200);
+    },
+  );
+});
