@@ -1,0 +1,8 @@
+/** Prefixes the message of `cause` with the argument, file or host that it concerns. */
+export function wrapError(context: string, cause: unknown): Error {
+  return new Error(`${context}: ${getErrorMessage(cause)}`, { cause });
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

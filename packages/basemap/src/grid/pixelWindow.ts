@@ -1,0 +1,69 @@
+/** A rectangle of whole pixels. */
+export interface PixelWindow {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** A cell of a regular subdivision that starts at pixel 0, 0: a tile, a chunk or a block. */
+export interface Cell {
+  column: number;
+  row: number;
+}
+
+/** Returns null when the windows share no pixel. */
+export function intersectWindows(first: PixelWindow, second: PixelWindow): PixelWindow | null {
+  const left = Math.max(first.left, second.left);
+  const top = Math.max(first.top, second.top);
+  const width = Math.min(first.left + first.width, second.left + second.width) - left;
+  const height = Math.min(first.top + first.height, second.top + second.height) - top;
+  return width > 0 && height > 0 ? { left, top, width, height } : null;
+}
+
+export function expandWindow(window: PixelWindow, marginPx: number): PixelWindow {
+  return {
+    left: window.left - marginPx,
+    top: window.top - marginPx,
+    width: window.width + 2 * marginPx,
+    height: window.height + 2 * marginPx,
+  };
+}
+
+export function getCellWindow({ column, row }: Cell, cellSizePx: number): PixelWindow {
+  return {
+    left: column * cellSizePx,
+    top: row * cellSizePx,
+    width: cellSizePx,
+    height: cellSizePx,
+  };
+}
+
+/** Lists the cells that intersect `window`, row by row. */
+export function listCells({ left, top, width, height }: PixelWindow, cellSizePx: number): Cell[] {
+  const cells: Cell[] = [];
+  for (let row = Math.floor(top / cellSizePx); row * cellSizePx < top + height; row++) {
+    for (let column = Math.floor(left / cellSizePx); column * cellSizePx < left + width; column++) {
+      cells.push({ column, row });
+    }
+  }
+  return cells;
+}
+
+/** Copies the pixels that two windows share. Each array holds its window, row-major. */
+export function copyOverlap(
+  source: Float32Array,
+  sourceWindow: PixelWindow,
+  target: Float32Array,
+  targetWindow: PixelWindow,
+): void {
+  const overlap = intersectWindows(sourceWindow, targetWindow);
+  if (overlap === null) return;
+  for (let row = overlap.top; row < overlap.top + overlap.height; row++) {
+    const sourceStart =
+      (row - sourceWindow.top) * sourceWindow.width + overlap.left - sourceWindow.left;
+    const targetStart =
+      (row - targetWindow.top) * targetWindow.width + overlap.left - targetWindow.left;
+    target.set(source.subarray(sourceStart, sourceStart + overlap.width), targetStart);
+  }
+}

@@ -1,0 +1,58 @@
+import sharp from "sharp";
+import type { PixelWindow } from "../grid/pixelWindow";
+import { readTiff } from "./tiff";
+import type { Raster, RasterBlock } from "./types";
+
+// Land near the dunes lies below sea level, so a negative height is valid.
+const VALID_RANGES = { elevation: { min: -150, max: 1500 }, reflectance: { min: 0, max: 1 } };
+/** Photographs are black where they have no data, and JPEG compression adds noise to that black. */
+const MAX_BLACK_LEVEL = 10;
+
+type BlockFile = Pick<RasterBlock, "filePath" | "format" | "fileWindow">;
+
+function listEdges({ left, top, width, height }: PixelWindow): number[] {
+  return [left, top, left + width, top + height];
+}
+
+async function decodePhotograph({
+  filePath,
+  format,
+  fileWindow,
+}: BlockFile): Promise<Float32Array[]> {
+  const rgb =
+    format === "jpeg"
+      ? await sharp(filePath).extract(fileWindow).toColorspace("srgb").raw().toBuffer()
+      : await readTiff(filePath, (image) =>
+          image.readRGB({ window: listEdges(fileWindow), interleave: true }),
+        );
+  return [0, 1, 2].map((channel) => {
+    const band = new Float32Array(fileWindow.width * fileWindow.height);
+    for (let index = 0; index < band.length; index++) {
+      const level = Math.max(rgb[3 * index] ?? 0, rgb[3 * index + 1] ?? 0, rgb[3 * index + 2] ?? 0);
+      band[index] = level > MAX_BLACK_LEVEL ? (rgb[3 * index + channel] ?? NaN) : NaN;
+    }
+    return band;
+  });
+}
+
+/** Returns the bands of a block in the unit of the raster's kind, with NaN for missing pixels. */
+export async function decodeBlock(
+  { kind, sampleConversion }: Pick<Raster, "kind" | "sampleConversion">,
+  block: BlockFile,
+): Promise<Float32Array[]> {
+  if (kind === "photograph") return decodePhotograph(block);
+  const { min, max } = VALID_RANGES[kind];
+  return readTiff(block.filePath, async (image) => {
+    const window = listEdges(block.fileWindow);
+    const band = new Float32Array(
+      await image.readRasters({ window, samples: [0], interleave: true }),
+    );
+    const nodataSample = Math.fround(image.getGDALNoData() ?? NaN);
+    for (let index = 0; index < band.length; index++) {
+      const sample = band[index] ?? NaN;
+      const value = sample * sampleConversion.scale + sampleConversion.offset;
+      band[index] = sample !== nodataSample && value >= min && value <= max ? value : NaN;
+    }
+    return [band];
+  });
+}

@@ -1,0 +1,48 @@
+import { addDecoder, BaseDecoder, fromFile, type GeoTIFFImage } from "geotiff";
+import { stat } from "node:fs/promises";
+import { inflateSync } from "node:zlib";
+
+const DEFLATE_COMPRESSION_CODES = [8, 32946];
+
+/** Replaces the JavaScript inflate of geotiff.js with the faster native one. */
+class ZlibDecoder extends BaseDecoder {
+  override decodeBlock(buffer: ArrayBufferLike): ArrayBufferLike {
+    return new Uint8Array(inflateSync(new Uint8Array(buffer))).buffer;
+  }
+}
+addDecoder(DEFLATE_COMPRESSION_CODES, () => Promise.resolve(ZlibDecoder));
+
+/** geotiff.js reads zeros past the end of a file, which would pass for ground at sea level. */
+async function assertComplete(image: GeoTIFFImage, fileSizeBytes: number): Promise<void> {
+  const { fileDirectory, isTiled } = image;
+  const offsets = await fileDirectory.loadValue(isTiled ? "TileOffsets" : "StripOffsets");
+  const byteCounts = await fileDirectory.loadValue(isTiled ? "TileByteCounts" : "StripByteCounts");
+  if (offsets === undefined || byteCounts === undefined) {
+    throw new Error("the file is truncated or has no pixel data");
+  }
+  const expectedSizeBytes = Array.from(offsets, Number).reduce(
+    (max, offset, index) => Math.max(max, offset + Number(byteCounts[index])),
+    0,
+  );
+  if (fileSizeBytes < expectedSizeBytes) {
+    throw new Error(`the file is truncated at ${fileSizeBytes} of ${expectedSizeBytes} bytes`);
+  }
+}
+
+/** Passes the first image of a complete TIFF file to `readImage`, then closes the file. */
+export async function readTiff<Result>(
+  filePath: string,
+  readImage: (image: GeoTIFFImage) => Result | Promise<Result>,
+): Promise<Result> {
+  const { size } = await stat(filePath);
+  const tiff = await fromFile(filePath).catch((cause: unknown) => {
+    throw new Error("the file is not a readable TIFF", { cause });
+  });
+  try {
+    const image = await tiff.getImage();
+    await assertComplete(image, size);
+    return await readImage(image);
+  } finally {
+    await tiff.close();
+  }
+}

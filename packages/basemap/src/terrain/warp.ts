@@ -1,0 +1,96 @@
+import { blurGrid } from "../grid/blur";
+import { createPixelTransform, transformExtent, type PixelTransform } from "../grid/georeference";
+import { clamp } from "../grid/interpolation";
+import { computeGroundResolutionM, getGridExtent, type MercatorGrid } from "../grid/mercator";
+import {
+  countMissingValues,
+  createValidityMask,
+  replaceMissingValues,
+} from "../grid/missingValues";
+import { expandWindow } from "../grid/pixelWindow";
+import { listBands, readWindow, type Pyramid } from "./pyramid";
+import {
+  computeSamplePositions,
+  KERNEL_MARGIN_PX,
+  prefilterBSpline,
+  sampleBSpline,
+} from "./resample";
+
+/** A level is used until its pixels are this much larger than the requested ones. */
+const MAX_ENLARGEMENT = 1.25;
+const PIXELS_PER_FEATHER = 10;
+
+export interface WarpedBands {
+  /** The values, premultiplied by `coverage`. */
+  bands: Float32Array[];
+  /** The valid share of each pixel's kernel; null when it is 1 throughout. */
+  coverage: Float32Array | null;
+}
+
+function selectLevel(pyramid: Pyramid, resolutionM: number): number {
+  const level = Math.floor(Math.log2((MAX_ENLARGEMENT * resolutionM) / pyramid.resolutionM));
+  return clamp(level, 0, pyramid.levelCount - 1);
+}
+
+/** Returns the transformation to the pixels of `level`, counted from `left` and `top`. */
+function createLevelTransform(
+  pyramid: Pyramid,
+  level: number,
+  { left, top } = { left: 0, top: 0 },
+): PixelTransform {
+  const transformPoint = createPixelTransform(pyramid.georeference);
+  return (point) => {
+    const { column, row } = transformPoint(point);
+    return { column: column / 2 ** level - left, row: row / 2 ** level - top };
+  };
+}
+
+/** Reprojects a pyramid onto `grid`. Returns null when it has no data there. */
+export function warpBands(pyramid: Pyramid, grid: MercatorGrid): WarpedBands | null {
+  const level = selectLevel(pyramid, computeGroundResolutionM(grid));
+  const gridWindow = transformExtent(getGridExtent(grid), createLevelTransform(pyramid, level));
+  const window = expandWindow(gridWindow, KERNEL_MARGIN_PX);
+  const bands = listBands(pyramid, level)
+    .map((band) => readWindow(band, window))
+    .filter((values) => values !== null);
+  const [firstBand] = bands;
+  if (firstBand === undefined) return null;
+  const missingCount = countMissingValues(firstBand);
+  if (missingCount === firstBand.length) return null;
+
+  const positions = computeSamplePositions(grid, createLevelTransform(pyramid, level, window));
+  return {
+    bands: bands.map((values) => {
+      const filtered = prefilterBSpline(values, window.width);
+      const finite = missingCount > 0 ? replaceMissingValues(filtered, 0) : filtered;
+      return sampleBSpline(finite, window.width, positions);
+    }),
+    coverage:
+      missingCount > 0
+        ? sampleBSpline(createValidityMask(firstBand), window.width, positions)
+        : null,
+  };
+}
+
+/**
+ * Returns the pyramid's blurred footprint on `grid`: 0.5 on the edge of its data, rising to 1 at
+ * `featherM` inside. Returns null when it is 1 throughout.
+ */
+export function warpFootprint(pyramid: Pyramid, grid: MercatorGrid): Float32Array | null {
+  const resolutionM = Math.max(
+    pyramid.featherM / PIXELS_PER_FEATHER,
+    computeGroundResolutionM(grid),
+  );
+  const level = selectLevel(pyramid, resolutionM);
+  const radiusPx = Math.ceil(pyramid.featherM / 2 / (pyramid.resolutionM * 2 ** level));
+  const gridWindow = transformExtent(getGridExtent(grid), createLevelTransform(pyramid, level));
+  const window = expandWindow(gridWindow, 2 * radiusPx + KERNEL_MARGIN_PX);
+  const values = readWindow({ pyramid, level, bandIndex: 0 }, window);
+  if (values === null) return new Float32Array(grid.width * grid.height);
+  if (countMissingValues(values) === 0) return null;
+  return sampleBSpline(
+    blurGrid(createValidityMask(values), window.width, radiusPx),
+    window.width,
+    computeSamplePositions(grid, createLevelTransform(pyramid, level, window)),
+  );
+}

@@ -1,0 +1,3 @@
+// The functions that a worker runs. The module itself is a TaskRunner for the current thread.
+export { importBlock, writeOverviewChunk } from "../terrain/writeChunks";
+export { measureTile, writeTile } from "../tiles/renderTile";
