@@ -12,7 +12,7 @@ import {
 import { clampNumber, computeMetersPerPoint, type CameraPose, type Viewport } from "./projection";
 
 export const CAMERA_ANIMATION_MS = 300;
-/** The camera does not follow the rider for this long after a gesture, so as not to fight a finger. */
+/** Following pauses this long after a gesture or a move, which gives the app time to change mode. */
 export const GESTURE_TIMEOUT_MS = 1500;
 /** Following that starts below MIN_FOLLOW_START_ZOOM zooms in to FOLLOW_ZOOM. */
 const MIN_FOLLOW_START_ZOOM = 11;
@@ -48,6 +48,7 @@ export class CameraController {
   private isFollowing = false;
   private hasGestureMovedCamera = false;
   private lastGestureTimeMs = -Infinity;
+  private followResumeTimeMs = 0;
   private readonly layoutListeners = new Set<() => void>();
 
   constructor(inputs: CameraInputs) {
@@ -75,7 +76,7 @@ export class CameraController {
       this.isFollowing = false;
       // After a gesture, handleRest turns the map back to north.
       if (hasModeChanged && !this.isGestureRecent()) this.correctPose();
-    } else if (hasModeChanged || !this.isGestureRecent()) {
+    } else if (hasModeChanged || Date.now() >= this.followResumeTimeMs) {
       this.followRider();
     }
   }
@@ -83,6 +84,7 @@ export class CameraController {
   readonly moveCamera = (target: CameraTarget): void => {
     this.target = target;
     this.isOnTarget = true;
+    this.pauseFollowing();
     this.moveToPose(resolveCameraTarget(target, this.inputs.viewport));
   };
 
@@ -108,6 +110,7 @@ export class CameraController {
     this.lastGestureTimeMs = Date.now();
     this.isOnTarget = false;
     this.hasGestureMovedCamera = true;
+    this.pauseFollowing();
     if (isGestureStart) this.inputs.onPan?.();
   };
 
@@ -130,9 +133,14 @@ export class CameraController {
     return Date.now() - this.lastGestureTimeMs < GESTURE_TIMEOUT_MS;
   }
 
+  private pauseFollowing(): void {
+    this.followResumeTimeMs = Date.now() + GESTURE_TIMEOUT_MS;
+  }
+
   private followRider(): void {
     const { rider, cameraMode, viewport } = this.inputs;
     this.lastGestureTimeMs = -Infinity;
+    this.followResumeTimeMs = 0;
     if (!rider) return;
 
     const shouldZoomIn = !this.isFollowing && this.pose.zoom < MIN_FOLLOW_START_ZOOM;

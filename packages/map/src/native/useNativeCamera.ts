@@ -6,7 +6,11 @@ import type { CameraPose } from "../camera/projection";
 import type { Camera } from "../camera/useCamera";
 import type { TileSource } from "../types";
 import { useStableCallback } from "../useStableCallback";
-import { createAppleCameraAdapter, createGoogleCameraAdapter } from "./cameraAdapters";
+import {
+  computeCameraZoomRange,
+  createAppleCameraAdapter,
+  createGoogleCameraAdapter,
+} from "./cameraAdapters";
 
 function useReducedMotionRef(): RefObject<boolean> {
   const isReducedRef = useRef(false);

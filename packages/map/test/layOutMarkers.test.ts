@@ -1,0 +1,155 @@
+import fc from "fast-check";
+import type { MapViewProps } from "../src";
+import type { CameraPose } from "../src/camera/projection";
+import { projectClosure } from "../src/labels/closureLabels";
+import { areOverlapping, createRectangle, type MapLabel } from "../src/labels/labelSpace";
+import { projectRoad } from "../src/labels/roadLabels";
+import { indexPins } from "../src/markers/clustering";
+import { layOutMarkers } from "../src/markers/layOutMarkers";
+import {
+  buildClosure,
+  buildPin,
+  buildPosition,
+  buildRing,
+  buildRoad,
+  getScreenPoint,
+  ORIGIN,
+  VIEWPORT,
+} from "./support/builders";
+
+/** One point is 8 m, so the view covers 3.1 km by 6.1 km. */
+const POSE: CameraPose = { center: ORIGIN, zoom: 13, headingDeg: 0 };
+
+function createLayout(
+  { pins = [], closures = [], roads = [] }: Partial<MapViewProps>,
+  pose = POSE,
+  viewport = VIEWPORT,
+) {
+  const sources = {
+    queryPins: indexPins(pins),
+    closures: closures.map((closure) => projectClosure(closure, "Closed to vehicles")),
+    roads: roads.map(projectRoad),
+  };
+  return layOutMarkers(sources, pose, viewport);
+}
+
+function getLabelRectangle(label: MapLabel, pose = POSE) {
+  const { x, y } = getScreenPoint(label, pose);
+  return createRectangle({ x, y: y + label.offsetY }, label.text);
+}
+
+describe("pins", () => {
+  const neighbors = [buildPin("Wash 1", ORIGIN), buildPin("Wash 2", buildPosition(100, 0))];
+
+  test("clusters pins that would overlap", () => {
+    expect(createLayout({ pins: neighbors })).toMatchObject({
+      pins: [],
+      clusters: [{ pinCount: 2 }],
+    });
+  });
+
+  test("splits a cluster at its expansion zoom, as a native view rounds it", () => {
+    const [cluster] = createLayout({ pins: neighbors }).clusters;
+
+    const layout = createLayout(
+      { pins: neighbors },
+      { ...POSE, zoom: cluster.expansionZoom - 0.001 },
+    );
+
+    expect(layout.pins).toHaveLength(2);
+  });
+
+  test("never clusters a pin with canCluster false", () => {
+    const camp = buildPin("Your camp", ORIGIN, { canCluster: false });
+
+    expect(createLayout({ pins: [...neighbors, camp] }).pins).toEqual([camp]);
+  });
+
+  test("omits pins far outside the view", () => {
+    expect(createLayout({ pins: [buildPin("Buttercup", buildPosition(20_000, 0))] }).pins).toEqual(
+      [],
+    );
+  });
+
+  test("draws the label with the higher priority when two collide", () => {
+    const pins = [
+      buildPin("Competition Hill", ORIGIN),
+      buildPin("Oldsmobile Hill", buildPosition(450, 0), { labelPriority: 1 }),
+    ];
+
+    expect(createLayout({ pins }).labels).toMatchObject([{ featureId: "Oldsmobile Hill" }]);
+  });
+
+  test("does not label a pin without an icon", () => {
+    expect(createLayout({ pins: [buildPin("Start", ORIGIN, { icon: null })] }).labels).toEqual([]);
+  });
+});
+
+describe("closures", () => {
+  const surroundingRing = buildRing(-9000, -9000, 9000, 9000);
+
+  test("labels a closure that fills the view", () => {
+    const [label] = createLayout({ closures: [buildClosure(surroundingRing)] }).labels;
+
+    expect(label.text.lines).toEqual(["NORTH WILDERNESS", "Closed to vehicles"]);
+  });
+
+  test("keeps the whole name in view when only an edge of the closure is", () => {
+    const [label] = createLayout({
+      closures: [buildClosure(buildRing(1300, -9000, 20_000, 9000))],
+    }).labels;
+
+    expect(getLabelRectangle(label).right).toBeLessThanOrEqual(VIEWPORT.width);
+    expect(getLabelRectangle(label).left).toBeGreaterThan(VIEWPORT.width / 2);
+  });
+
+  test("keeps the name out of the padding", () => {
+    const closures = [buildClosure(buildRing(-9000, 1200, 9000, 9000))];
+    const viewport = { ...VIEWPORT, padding: { ...VIEWPORT.padding, top: 200 } };
+
+    const [label] = createLayout({ closures }, POSE, viewport).labels;
+
+    expect(getLabelRectangle(label).top).toBeGreaterThanOrEqual(200);
+  });
+
+  test("does not label open ground in a closure's hole", () => {
+    const closure = buildClosure(surroundingRing, buildRing(-4000, -4000, 4000, 4000));
+
+    expect(createLayout({ closures: [closure] }).labels).toEqual([]);
+  });
+});
+
+describe("roads", () => {
+  test("labels a road whose vertices are all out of view", () => {
+    expect(createLayout({ roads: [buildRoad()] }).labels).toMatchObject([{ kind: "road" }]);
+  });
+
+  test("does not label a minor road when zoomed out", () => {
+    expect(
+      createLayout({ roads: [buildRoad({ kind: "road" })] }, { ...POSE, zoom: 9 }).labels,
+    ).toEqual([]);
+  });
+});
+
+test("no two labels overlap at any zoom or heading", () => {
+  const offsetM = fc.integer({ min: -3000, max: 3000 });
+  const pinOffsets = fc.array(fc.tuple(offsetM, offsetM), { minLength: 20, maxLength: 40 });
+  const closures = [buildClosure(buildRing(-2000, -500, 2000, 3000))];
+  const zooms = fc.double({ min: 9, max: 16, noNaN: true });
+
+  const property = fc.property(pinOffsets, zooms, fc.nat(359), (offsets, zoom, headingDeg) => {
+    const pose = { center: ORIGIN, zoom, headingDeg };
+    const pins = offsets.map((offset, index) =>
+      buildPin(`Campground ${index}`, buildPosition(...offset)),
+    );
+
+    const { labels } = createLayout({ pins, closures, roads: [buildRoad()] }, pose);
+
+    const rectangles = labels.map((label) => getLabelRectangle(label, pose));
+    const overlapping = rectangles.filter((first) =>
+      rectangles.some((second) => first !== second && areOverlapping(first, second)),
+    );
+    expect(overlapping).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 100 });
+});
