@@ -16,6 +16,14 @@ export const MAP_COLORS = {
 
 export const CLOSURE_STROKE_WIDTH = 2.5;
 
+const MIN_FULL_STROKE_ZOOM = 10;
+const OVERVIEW_STROKE_SCALE = 0.55;
+
+/** Roads and closure outlines are thinner in an overview, where they would hide the terrain. */
+export function getAreaStrokeScale(zoom: number): number {
+  return zoom < MIN_FULL_STROKE_ZOOM ? OVERVIEW_STROKE_SCALE : 1;
+}
+
 export function getClosureStrokeColor(isDimmed: boolean): string {
   return isDimmed ? MAP_COLORS.dimmedClosureStroke : MAP_COLORS.closureStroke;
 }
@@ -49,6 +57,10 @@ export const ROAD_STROKES: Record<MapRoad["kind"], readonly StrokeStyle[]> = {
   ],
   highway: createCasedStrokes({ color: "#ffffff", width: 3 }, { color: "#57534e", width: 5 }, 5),
 };
+
+export function getRoadStrokes(kind: MapRoad["kind"], strokeScale: number): StrokeStyle[] {
+  return ROAD_STROKES[kind].map((stroke) => ({ ...stroke, width: stroke.width * strokeScale }));
+}
 
 const LINE_CASING = { color: MAP_COLORS.outline, width: 8 };
 

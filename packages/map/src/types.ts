@@ -21,7 +21,7 @@ export interface MapRoad {
 
 export interface MapPin extends LatLon {
   id: string;
-  /** Read by screen readers, and drawn below the pin if it has an icon and there is room. */
+  /** Read by screen readers, and drawn next to the pin if it has an icon and there is room. */
   label: string;
   color: string;
   /** Null draws a small dot, as at the ends of a track. */

@@ -23,7 +23,7 @@ import { createLabelText, type LabelText } from "./labelText";
 /** The distance between candidate positions at an integer zoom, in points. */
 const GRID_SPACING = 20;
 /** A closure with a shorter diagonal on screen, in points, would be hidden by its own label. */
-const MIN_LABELED_DIAGONAL = 110;
+const MIN_LABELED_DIAGONAL = 80;
 
 export interface ProjectedClosure {
   id: string;

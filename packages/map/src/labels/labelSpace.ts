@@ -19,7 +19,7 @@ export interface MapLabel extends LatLon {
   featureId: string;
   kind: "pin" | "closure" | "road";
   text: LabelText;
-  /** How far the label's center is below its position, in points. */
+  /** How far the label's center is below its position, in points; negative if above. */
   offsetY: number;
 }
 

@@ -5,7 +5,7 @@ import { createRectangle, LABEL_GAP, type LabelSpace, type MapLabel } from "./la
 import { createLabelText, type LabelText } from "./labelText";
 
 /** Slightly more than LABEL_GAP, so that rounding cannot make a label collide with its own pin. */
-const LABEL_TOP_OFFSET = PIN_DIAMETER / 2 + LABEL_GAP + 0.01;
+const LABEL_EDGE_OFFSET = PIN_DIAMETER / 2 + LABEL_GAP + 0.01;
 
 /** Keeps each text's identity between layouts, so that an unchanged label is not rendered again. */
 const textCache = new WeakMap<MapPin, LabelText>();
@@ -16,7 +16,7 @@ function getPinText(pin: MapPin): LabelText {
   return text;
 }
 
-/** Places names below their pins in order of priority, and omits those that would collide. */
+/** In order of priority, places each name below its pin, or else above it, or else omits it. */
 export function placePinLabels(pins: readonly MapPin[], space: LabelSpace): MapLabel[] {
   const rankedPins = pins
     .filter((pin) => pin.icon !== null)
@@ -25,10 +25,13 @@ export function placePinLabels(pins: readonly MapPin[], space: LabelSpace): MapL
   const labels: MapLabel[] = [];
   for (const pin of rankedPins) {
     const text = getPinText(pin);
-    const offsetY = LABEL_TOP_OFFSET + text.height / 2;
+    const distance = LABEL_EDGE_OFFSET + text.height / 2;
     const { x, y } = space.convertToScreen(projectPosition(pin));
-    if (space.claimRectangle(createRectangle({ x, y: y + offsetY }, text))) {
-      labels.push({ lat: pin.lat, lon: pin.lon, featureId: pin.id, kind: "pin", text, offsetY });
+    for (const offsetY of [distance, -distance]) {
+      if (space.claimRectangle(createRectangle({ x, y: y + offsetY }, text))) {
+        labels.push({ lat: pin.lat, lon: pin.lon, featureId: pin.id, kind: "pin", text, offsetY });
+        break;
+      }
     }
   }
   return labels;

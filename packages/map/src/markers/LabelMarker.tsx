@@ -24,8 +24,8 @@ export const LabelMarker = memo(function LabelMarker(props: LabelMarkerProps): R
       accessibilityLabel={kind === "pin" ? undefined : fullText}
       onPress={kind === "pin" ? () => onPinPress(featureId) : undefined}
     >
-      {/* The anchor centers this view, so its padding moves the text down by half as much. */}
-      <View style={{ paddingTop: 2 * offsetY }}>
+      {/* The anchor centers this view, so its padding moves the text by half as much. */}
+      <View style={offsetY > 0 ? { paddingTop: 2 * offsetY } : { paddingBottom: -2 * offsetY }}>
         <HaloText kind={kind} text={text} isDimmed={isDimmed} />
       </View>
     </Anchor>

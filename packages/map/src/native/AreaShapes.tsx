@@ -1,18 +1,21 @@
 import { memo, type ReactElement } from "react";
 import { Polygon } from "react-native-maps";
-import { CLOSURE_STROKE_WIDTH, getClosureStrokeColor, MAP_COLORS, ROAD_STROKES } from "../styles";
+import { CLOSURE_STROKE_WIDTH, getClosureStrokeColor, getRoadStrokes, MAP_COLORS } from "../styles";
 import type { MapViewProps } from "../types";
 import { convertPath } from "./coordinates";
 import { StrokedPath } from "./Polylines";
 import { TerrainDimming } from "./Terrain";
 
-type AreaShapesProps = Pick<MapViewProps, "closures" | "roads" | "isDimmed">;
+interface AreaShapesProps extends Pick<MapViewProps, "closures" | "roads" | "isDimmed"> {
+  strokeScale: number;
+}
 
 /** The shapes that do not change during a ride. */
 export const AreaShapes = memo(function AreaShapes({
   closures,
   roads,
   isDimmed,
+  strokeScale,
 }: AreaShapesProps): ReactElement {
   return (
     <>
@@ -24,7 +27,7 @@ export const AreaShapes = memo(function AreaShapes({
           holes={holes.map(convertPath)}
           fillColor={MAP_COLORS.closureFill}
           strokeColor={getClosureStrokeColor(isDimmed)}
-          strokeWidth={CLOSURE_STROKE_WIDTH}
+          strokeWidth={CLOSURE_STROKE_WIDTH * strokeScale}
         />
       ))}
       {roads.flatMap(({ id, kind, paths }) =>
@@ -32,7 +35,7 @@ export const AreaShapes = memo(function AreaShapes({
           <StrokedPath
             key={`${id}:${pathIndex}`}
             coordinates={convertPath(path)}
-            strokes={ROAD_STROKES[kind]}
+            strokes={getRoadStrokes(kind, strokeScale)}
           />
         )),
       )}

@@ -4,7 +4,7 @@ import MapView, { Circle, type MapViewProps } from "react-native-maps";
 import type { Size } from "../camera/projection";
 import { useCamera } from "../camera/useCamera";
 import { MapMarkers } from "../markers/MapMarkers";
-import { MAP_COLORS } from "../styles";
+import { getAreaStrokeScale, MAP_COLORS } from "../styles";
 import type { MapRendererProps } from "../types";
 import { AreaShapes } from "./AreaShapes";
 import { convertFromLatLng, convertToLatLng } from "./coordinates";
@@ -30,6 +30,7 @@ export function NativeMapView(props: NativeMapViewProps): ReactElement {
   const [size, setSize] = useState<Size>(() => Dimensions.get("window"));
   const camera = useCamera(props, size);
   const cameraProps = useNativeCamera(mapRef, camera, tileSource);
+  const strokeScale = getAreaStrokeScale(camera.layoutPose.zoom);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width > 0 && layout.height > 0) setSize(layout);
@@ -50,9 +51,14 @@ export function NativeMapView(props: NativeMapViewProps): ReactElement {
         onLongPress={(event) => onLongPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
       >
         <Terrain tileSource={tileSource} />
-        {/* Overlays stack in the order they were added, so all are added again above the dimming. */}
-        <Fragment key={String(isDimmed)}>
-          <AreaShapes closures={closures} roads={roads} isDimmed={isDimmed} />
+        {/* A new or restyled overlay goes on top of the others, so all are added again in order. */}
+        <Fragment key={`${String(isDimmed)} ${strokeScale}`}>
+          <AreaShapes
+            closures={closures}
+            roads={roads}
+            isDimmed={isDimmed}
+            strokeScale={strokeScale}
+          />
           {rider && !rider.isStale && (
             <Circle
               center={convertToLatLng(rider)}

@@ -9,6 +9,7 @@ import {
 } from "react";
 import { useCamera } from "../camera/useCamera";
 import { MapMarkers } from "../markers/MapMarkers";
+import { getAreaStrokeScale } from "../styles";
 import type { MapRendererProps } from "../types";
 import { useStableCallback } from "../useStableCallback";
 import {
@@ -37,7 +38,7 @@ export function OpenLayersScene(props: MapRendererProps): ReactElement {
   const camera = useCamera(props, size);
   const { controller } = camera;
   const onLongPress = useStableCallback(props.onLongPress);
-  useShapeLayers(map, props);
+  useShapeLayers(map, props, getAreaStrokeScale(camera.layoutPose.zoom));
 
   useLayoutEffect(() => {
     const view = map.getView();

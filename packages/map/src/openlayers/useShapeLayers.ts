@@ -18,9 +18,9 @@ import { EQUATOR_LENGTH_M } from "../camera/projection";
 import {
   CLOSURE_STROKE_WIDTH,
   getClosureStrokeColor,
+  getRoadStrokes,
   LINE_STROKES,
   MAP_COLORS,
-  ROAD_STROKES,
   type StrokeStyle,
 } from "../styles";
 import type { MapLine, MapRider, MapRoad, MapViewProps } from "../types";
@@ -55,18 +55,25 @@ function createDimmingFeature(): Feature {
   );
 }
 
-function createClosureFeature(closure: ClosureArea, isDimmed: boolean): Feature {
+function createClosureFeature(
+  closure: ClosureArea,
+  isDimmed: boolean,
+  strokeScale: number,
+): Feature {
   const style = createFillStyle(MAP_COLORS.closureFill);
   style.setStroke(
-    new Stroke({ color: getClosureStrokeColor(isDimmed), width: CLOSURE_STROKE_WIDTH }),
+    new Stroke({
+      color: getClosureStrokeColor(isDimmed),
+      width: CLOSURE_STROKE_WIDTH * strokeScale,
+    }),
   );
   return createFeature(new Polygon(convertPaths(closure.polygon)), style);
 }
 
-function createRoadFeature({ paths, kind }: MapRoad): Feature {
+function createRoadFeature({ paths, kind }: MapRoad, strokeScale: number): Feature {
   return createFeature(
     new MultiLineString(convertPaths(paths)),
-    ROAD_STROKES[kind].map(createStrokeStyle),
+    getRoadStrokes(kind, strokeScale).map(createStrokeStyle),
   );
 }
 
@@ -114,15 +121,15 @@ function useVectorLayer(map: OpenLayersMap, createFeatures: () => Feature[]): vo
 }
 
 /** Draws everything between the tiles and the markers. */
-export function useShapeLayers(map: OpenLayersMap, props: MapViewProps): void {
+export function useShapeLayers(map: OpenLayersMap, props: MapViewProps, strokeScale: number): void {
   const { closures, roads, lines, rider, isDimmed } = props;
   const createDimming = useCallback(() => (isDimmed ? [createDimmingFeature()] : []), [isDimmed]);
   const createArea = useCallback(
     () => [
-      ...closures.map((closure) => createClosureFeature(closure, isDimmed)),
-      ...roads.map(createRoadFeature),
+      ...closures.map((closure) => createClosureFeature(closure, isDimmed, strokeScale)),
+      ...roads.map((road) => createRoadFeature(road, strokeScale)),
     ],
-    [closures, roads, isDimmed],
+    [closures, roads, isDimmed, strokeScale],
   );
   const createLines = useCallback(
     () => lines.filter((line) => line.positions.length > 1).map(createLineFeature),
