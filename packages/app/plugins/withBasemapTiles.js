@@ -65,6 +65,8 @@ function withIosTilesReference(config) {
     for (const reference of Object.values(project.pbxFileReferenceSection())) {
       if (reference.path && IOSConfig.XcodeUtils.unquote(reference.path) === IOS_DIRECTORY_NAME) {
         reference.lastKnownFileType = "folder";
+        // The xcode package would write the word "undefined" as an overriding type.
+        delete reference.explicitFileType;
       }
     }
     return modConfig;

@@ -71,13 +71,19 @@ describe("pins", () => {
     );
   });
 
-  test("draws the label with the higher priority when two collide", () => {
-    const pins = [
-      buildPin("Competition Hill", ORIGIN),
-      buildPin("Oldsmobile Hill", buildPosition(450, 0), { labelPriority: 1 }),
-    ];
+  test("places colliding labels below, above and nowhere, in order of priority", () => {
+    const pins = [0, 1, 2].map((labelPriority) =>
+      buildPin(`Roadrunner Campsite ${labelPriority}`, buildPosition(labelPriority * 400, 0), {
+        labelPriority,
+      }),
+    );
 
-    expect(createLayout({ pins }).labels).toMatchObject([{ featureId: "Oldsmobile Hill" }]);
+    const { labels } = createLayout({ pins });
+
+    expect(labels.map((label) => [label.featureId, Math.sign(label.offsetY)])).toEqual([
+      ["Roadrunner Campsite 2", 1],
+      ["Roadrunner Campsite 1", -1],
+    ]);
   });
 
   test("does not label a pin without an icon", () => {
