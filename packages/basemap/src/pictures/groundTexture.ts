@@ -1,0 +1,54 @@
+// Procedural detail below the resolution of the survey. It changes the shading, never the heights.
+import alea from "alea";
+import { createNoise2D } from "simplex-noise";
+import { smoothstep } from "../grid/interpolation";
+import { computePointAtBearing } from "./localGrid";
+import type { LocalPoint, View } from "./types";
+
+/** Sets the texture's scale: this many wavelengths span the picture at its origin. */
+const WAVELENGTHS_PER_WIDTH = 110;
+const NO_SCRUB: Scrub = { coverage: 0, shadow: 0 };
+
+/** Both values run from 0 to 1. */
+interface Scrub {
+  coverage: number;
+  shadow: number;
+}
+
+export interface GroundTexture {
+  /** Returns a change of irradiance. */
+  sampleRipples(point: LocalPoint): number;
+  /** `density` runs from 0 (bare sand) to 1. */
+  sampleScrub(point: LocalPoint, density: number): Scrub;
+}
+
+export function createGroundTexture({ camera, sunAzimuthDeg, seed }: View): GroundTexture {
+  const sampleNoise = createNoise2D(alea(seed, "ground"));
+  const wavelengthM = camera.distanceM / camera.focalRatio / WAVELENGTHS_PER_WIDTH;
+  const toSun = computePointAtBearing(sunAzimuthDeg, 0.35);
+
+  return {
+    sampleRipples({ eastM, northM }) {
+      const x = eastM / wavelengthM;
+      const y = northM / wavelengthM;
+      const undulation = sampleNoise(x / 9, y / 14);
+      // Ripples run north to south, across the prevailing west wind.
+      const ripple = sampleNoise(1.5 * x + 2 * undulation, 0.4 * y);
+      return 0.05 * undulation + 0.11 * ripple * (1 + 0.7 * undulation);
+    },
+    sampleScrub({ eastM, northM }, density) {
+      if (density === 0) return NO_SCRUB;
+      const x = eastM / wavelengthM;
+      const y = northM / wavelengthM;
+      const threshold = 1.05 - 0.38 * density + 0.2 * sampleNoise(x / 22, y / 22);
+      return {
+        coverage: smoothstep(threshold, threshold + 0.12, sampleNoise(x, y)),
+        shadow: smoothstep(
+          threshold,
+          threshold + 0.25,
+          sampleNoise(x + toSun.eastM, y + toSun.northM),
+        ),
+      };
+    },
+  };
+}
