@@ -1,1 +1,3 @@
+export * from "./areaIndex";
+export * from "./closureAlerts";
 export type * from "./types";

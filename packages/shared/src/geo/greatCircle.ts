@@ -24,3 +24,13 @@ export function computeBearingDeg(from: LatLon, to: LatLon): number {
     Math.sin(fromLatRad) * Math.cos(toLatRad) * Math.cos(deltaLonRad);
   return normalizeDegrees(Math.atan2(east, north) / RADIANS_PER_DEGREE);
 }
+
+/** The distance and direction from one position to another. */
+export interface Offset {
+  distanceM: number;
+  bearingDeg: number;
+}
+
+export function computeOffset(from: LatLon, to: LatLon): Offset {
+  return { distanceM: computeDistanceM(from, to), bearingDeg: computeBearingDeg(from, to) };
+}

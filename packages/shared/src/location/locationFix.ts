@@ -24,3 +24,14 @@ export function isFixStale(fix: LocationFix, nowMs: number): boolean {
 export function isFixMarkable(fix: LocationFix, nowMs: number): boolean {
   return nowMs - fix.t < MAX_MARKING_FIX_AGE_MS && fix.accuracyM <= MAX_FIX_ACCURACY_M;
 }
+
+/** A fix up to this much older than the last one is a repeated or late delivery, not a clock step. */
+const MAX_REDELIVERY_AGE_MS = 600_000;
+
+export function isRedelivery(
+  previous: Pick<LocationFix, "t">,
+  fix: Pick<LocationFix, "t">,
+): boolean {
+  const ageMs = previous.t - fix.t;
+  return ageMs >= 0 && ageMs <= MAX_REDELIVERY_AGE_MS;
+}
