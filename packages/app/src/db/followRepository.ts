@@ -1,0 +1,4 @@
+import { z } from "zod";
+import { defineDocument } from "./documentRepository";
+
+export const followProgressDocument = defineDocument("followProgress", z.object({}));

@@ -1,0 +1,30 @@
+export const units = {
+  spoken: {
+    ft: "{{value}} feet",
+    mi: "{{value}} miles",
+    m: "{{value}} meters",
+    km: "{{value}} kilometers",
+    mph: "{{value}} miles per hour",
+    "km/h": "{{value}} kilometers per hour",
+    "°F": "{{value}} degrees Fahrenheit",
+    "°C": "{{value}} degrees Celsius",
+  },
+  spokenBearing: "{{degrees}} degrees {{direction}}",
+  compass: {
+    N: "north",
+    NE: "northeast",
+    E: "east",
+    SE: "southeast",
+    S: "south",
+    SW: "southwest",
+    W: "west",
+    NW: "northwest",
+  },
+  age: {
+    now: "just now",
+    seconds: "{{value}} s ago",
+    minutes: "{{value}} min ago",
+    hours: "{{value}} h ago",
+    days: "{{value}} days ago",
+  },
+} as const;

@@ -1,0 +1,24 @@
+import type { AppDatabase } from "../db/database";
+import type { Services } from "./types";
+
+/**
+ * Runs `writeChanges` in one transaction and returns whether it committed. A failure rolls back and
+ * shows the storage banner until a later write succeeds or the rider dismisses it.
+ */
+export function commitChanges(
+  services: Services,
+  writeChanges: (transaction: AppDatabase) => void,
+): boolean {
+  try {
+    services.database.transaction(writeChanges);
+  } catch (error) {
+    services.stores.session.setState({ writeError: String(error) });
+    return false;
+  }
+  clearWriteError(services);
+  return true;
+}
+
+export function clearWriteError({ stores }: Services): void {
+  if (stores.session.getState().writeError !== null) stores.session.setState({ writeError: null });
+}

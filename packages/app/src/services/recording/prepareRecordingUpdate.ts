@@ -1,0 +1,3 @@
+import type { FixStage } from "../location/fixUpdate";
+
+export const prepareRecordingUpdate: FixStage = () => null;
