@@ -1,0 +1,7 @@
+import type { MapLine } from "@slipface/map";
+
+const NO_LINES: readonly MapLine[] = [];
+
+export function useFollowLines(): readonly MapLine[] {
+  return NO_LINES;
+}

@@ -1,0 +1,5 @@
+import type { StatusBannerContent } from "../shell/StatusBanner";
+
+export function useOffTrackBanner(): StatusBannerContent | null {
+  return null;
+}

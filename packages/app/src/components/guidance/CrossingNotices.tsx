@@ -1,0 +1,41 @@
+import type { LatLon } from "@slipface/shared/geo";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
+import { useCrossings } from "../../hooks/useDestination";
+import { joinFeatureNames } from "../../services/closures/areaIndex";
+import { Notice } from "../ui";
+
+/** Warns of the closures, then the hazard lines, between the rider and `destination`. */
+export function CrossingNotices({
+  destination,
+  style,
+}: {
+  destination: LatLon;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { closures, hazards } = useCrossings(destination);
+  return (
+    <>
+      {closures.length > 0 && (
+        <Notice
+          isAlert
+          tone="closure"
+          icon="cancel"
+          title={t("closures.crossing")}
+          message={joinFeatureNames(closures)}
+          style={style}
+        />
+      )}
+      {hazards.length > 0 && (
+        <Notice
+          isAlert
+          tone="warning"
+          title={t("closures.hazardCrossing", { names: joinFeatureNames(hazards) })}
+          style={style}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export * from "./PanelScreen";
+export * from "./Screen";
+export * from "./ScreenFooter";
+export * from "./TopOverlay";

@@ -1,0 +1,125 @@
+import type { CameraMode, MapCamera, MapLine, MapPin } from "@slipface/map";
+import type { LatLon } from "@slipface/shared/geo";
+import { router, useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useServices } from "../../hooks/useServices";
+import { ensureLocationAccess } from "../../services/location/locationAccess";
+import { showToast } from "../../services/toasts";
+import { SPACING } from "../../theme/tokens";
+import { CameraButtons } from "./CameraButtons";
+import { RiderMapView } from "./RiderMapView";
+import { ScaleBar } from "./ScaleBar";
+import { useIsMapDimmed } from "./useIsMapDimmed";
+import { RIDING_ZOOM, type MapCameraControl } from "./useMapCamera";
+
+const NEXT_CAMERA_MODE: Record<CameraMode, CameraMode> = {
+  northUp: "follow",
+  follow: "courseUp",
+  courseUp: "northUp",
+};
+const NO_LINES: readonly MapLine[] = [];
+/** The column of camera buttons needs this much free height, in points. */
+const MIN_COLUMN_HEIGHT = 272;
+/** Above this scale, starting to follow the rider also zooms in. */
+const MAX_FOLLOW_METERS_PER_POINT = 20;
+
+export interface DuneMapProps {
+  camera: MapCameraControl;
+  /** A press on a pin whose id starts with "/" opens that route. */
+  pins: readonly MapPin[];
+  lines?: readonly MapLine[];
+  /** The heights that the screen's own controls cover, beyond the safe area. */
+  topClearance?: number;
+  bottomClearance?: number;
+  onLongPress?: (position: LatLon) => void;
+}
+
+function openPinRoute(pinId: string): void {
+  if (pinId.startsWith("/")) router.navigate(pinId);
+}
+
+/** The map with its closures, the rider, a scale bar and the camera buttons. It fills its parent. */
+export function DuneMap({
+  camera,
+  pins,
+  lines = NO_LINES,
+  topClearance = 0,
+  bottomClearance = 0,
+  onLongPress,
+}: DuneMapProps): ReactNode {
+  const { mapRef, initialTarget, mode, setMode, moveCamera } = camera;
+  const services = useServices();
+  const insets = useSafeAreaInsets();
+  const isDimmed = useIsMapDimmed();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(Infinity);
+  const [metersPerPoint, setMetersPerPoint] = useState<number | null>(null);
+
+  const padding = useMemo(
+    () => ({ ...insets, top: insets.top + topClearance, bottom: insets.bottom + bottomClearance }),
+    [insets, topClearance, bottomClearance],
+  );
+  const handleCameraChange = useCallback((nextCamera: MapCamera) => {
+    // Three digits are enough for the scale bar, and stay the same while the map only pans.
+    setMetersPerPoint(Number(nextCamera.metersPerPoint.toPrecision(3)));
+  }, []);
+
+  async function cycleCameraMode(): Promise<void> {
+    const { fix } = services.stores.location.getState();
+    if (!fix) {
+      if (await ensureLocationAccess(services))
+        showToast(services, { message: services.t("location.waiting") });
+    } else if (mode === "northUp" && (metersPerPoint ?? 0) > MAX_FOLLOW_METERS_PER_POINT) {
+      moveCamera({ center: { lat: fix.lat, lon: fix.lon }, zoom: RIDING_ZOOM }, "follow");
+    } else {
+      setMode(NEXT_CAMERA_MODE[mode]);
+    }
+  }
+
+  return (
+    <View style={styles.map} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {isFocused && insets.top > 0 && <StatusBar style={isDimmed ? "light" : "dark"} />}
+      <RiderMapView
+        ref={mapRef}
+        pins={pins}
+        lines={lines}
+        initialCamera={initialTarget}
+        cameraMode={mode}
+        padding={padding}
+        isDimmed={isDimmed}
+        onPinPress={openPinRoute}
+        onLongPress={onLongPress}
+        onPan={() => setMode("northUp")}
+        onCameraChange={handleCameraChange}
+      />
+      <View
+        style={[
+          styles.controls,
+          { bottom: padding.bottom, left: padding.left, right: padding.right },
+        ]}
+      >
+        {metersPerPoint !== null && <ScaleBar metersPerPoint={metersPerPoint} />}
+        <CameraButtons
+          cameraMode={mode}
+          isHorizontal={height - padding.top - padding.bottom < MIN_COLUMN_HEIGHT}
+          onZoom={(zoomDelta) => mapRef.current?.zoomBy(zoomDelta)}
+          onCycleCameraMode={() => void cycleCameraMode()}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  controls: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "flex-end",
+    padding: SPACING.md,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function RecordingDialogs(): ReactNode {
+  return null;
+}

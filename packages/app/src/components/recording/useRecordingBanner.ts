@@ -1,0 +1,5 @@
+import type { StatusBannerContent } from "../shell/StatusBanner";
+
+export function useRecordingBanner(): StatusBannerContent | null {
+  return null;
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useTheme } from "../../providers/ThemeProvider";
+import { TONES, type Tone } from "../../theme/colors";
+import { RADIUS, SPACING, TOUCH_SIZE } from "../../theme/tokens";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface NoticeProps {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Has the screen reader announce the notice when it appears or its title changes. */
+  isAlert?: boolean;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A colored card that states a warning or a condition. */
+export function Notice({
+  title,
+  message,
+  tone = "warningTint",
+  icon = "alert",
+  isAlert = false,
+  action,
+  style,
+}: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  useAnnouncement(isAlert ? title : null);
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+      <View accessible role={isAlert ? "alert" : undefined} style={styles.content}>
+        <Icon name={icon} size={26} color={foreground} />
+        <View style={styles.text}>
+          <Text variant="bodyStrong" color={foreground}>
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text variant="caption" color={foreground}>
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action && (
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, { borderColor: colors[foreground] }]}
+        >
+          <Text variant="button" color={foreground} align="center">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
+  content: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1 },
+  action: {
+    justifyContent: "center",
+    minHeight: TOUCH_SIZE.regular,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.small,
+  },
+});

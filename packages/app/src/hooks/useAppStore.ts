@@ -1,0 +1,12 @@
+import { useStore, type StoreApi } from "zustand";
+import type { StoreStates } from "../stores";
+import { useServices } from "./useServices";
+
+/** Subscribes to a slice of one store. `selectSlice` must return a primitive or a stable reference. */
+export function useAppStore<Name extends keyof StoreStates, Slice>(
+  storeName: Name,
+  selectSlice: (state: StoreStates[Name]) => Slice,
+): Slice {
+  const store: StoreApi<StoreStates[Name]> = useServices().stores[storeName];
+  return useStore(store, selectSlice);
+}

@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { FollowBar } from "../../components/following/FollowBar";
+import { CrossingNotices } from "../../components/guidance/CrossingNotices";
+import { GuidanceBar } from "../../components/guidance/GuidanceBar";
+import { TopOverlay } from "../../components/layout";
+import { LocationAccessNotice } from "../../components/location/LocationAccessNotice";
+import { IconButton } from "../../components/ui";
+import { useAppStore } from "../../hooks/useAppStore";
+import { useDestination } from "../../hooks/useDestination";
+import { useLayout } from "../../hooks/useLayout";
+import { FLOATING_SHADOW, SPACING } from "../../theme/tokens";
+import { CampChip } from "./CampChip";
+import { GpsChip } from "./GpsChip";
+import { OutsideAreaNotice } from "./OutsideAreaNotice";
+
+interface MapHeaderProps {
+  onOpenLegend: () => void;
+  /** Reports how much of the map's height the header covers from edge to edge. */
+  onClearanceChange: (clearance: number) => void;
+}
+
+/** Everything that floats over the top of the map: the guidance bar, notices, chips and buttons. */
+export function MapHeader({ onOpenLegend, onClearanceChange }: MapHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { isWide, panelWidth } = useLayout();
+  const destination = useDestination();
+  const targetType = useAppStore("guidance", ({ target }) => target?.type);
+  const camp = useAppStore("camp", (state) => state.camp);
+
+  return (
+    <TopOverlay style={isWide && styles.wideOverlay}>
+      <View
+        style={[styles.bars, isWide && { maxWidth: panelWidth, flexGrow: 1 }]}
+        onLayout={({ nativeEvent }) => onClearanceChange(isWide ? 0 : nativeEvent.layout.height)}
+      >
+        {targetType === "track" && <FollowBar />}
+        {destination && <GuidanceBar destination={destination} />}
+        {destination && <CrossingNotices destination={destination} style={styles.notice} />}
+        <LocationAccessNotice style={styles.notice} />
+        <OutsideAreaNotice style={styles.notice} />
+        <View style={styles.chips}>
+          {camp && targetType !== "camp" && <CampChip camp={camp} />}
+          {!isWide && <GpsChip />}
+        </View>
+      </View>
+      <View style={[styles.buttons, isWide && styles.chips]}>
+        {isWide && <GpsChip />}
+        <IconButton
+          icon="cog-outline"
+          variant="floating"
+          label={t("map.settings")}
+          onPress={() => router.navigate("/settings")}
+        />
+        <IconButton
+          icon="information-variant"
+          variant="floating"
+          label={t("map.legend.title")}
+          onPress={onOpenLegend}
+        />
+      </View>
+    </TopOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideOverlay: { flexDirection: "row", alignItems: "flex-start" },
+  bars: { flexShrink: 1, gap: SPACING.sm, pointerEvents: "box-none" },
+  notice: { paddingVertical: SPACING.sm, boxShadow: FLOATING_SHADOW },
+  chips: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, pointerEvents: "box-none" },
+  buttons: { flexDirection: "row", gap: SPACING.sm, marginLeft: "auto" },
+});

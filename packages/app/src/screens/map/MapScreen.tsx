@@ -1,0 +1,88 @@
+import type { LatLon } from "@slipface/shared/geo";
+import { latLonSchema } from "@slipface/shared/schemas";
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MarkCampButton } from "../../components/camp/MarkCampButton";
+import { ActivityMap } from "../../components/map/ActivityMap";
+import { RIDING_ZOOM, type MapCameraControl } from "../../components/map/useMapCamera";
+import { useRiderCamera } from "../../components/map/useRiderCamera";
+import { ButtonRow } from "../../components/ui";
+import { DropWaypointButton } from "../../components/waypoints/DropWaypointButton";
+import { NewWaypointSheet } from "../../components/waypoints/NewWaypointSheet";
+import { useLayout } from "../../hooks/useLayout";
+import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
+import { LegendSheet } from "./LegendSheet";
+import { MapHeader } from "./MapHeader";
+
+/** Centers the map on the `lat` and `lon` route parameters, which "Show on map" sets. */
+function useCenterParameters(camera: MapCameraControl): void {
+  const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  const centerMap = useEffectEvent((center: LatLon) =>
+    camera.moveCamera({ center, zoom: RIDING_ZOOM }),
+  );
+  useEffect(() => {
+    const position = latLonSchema.safeParse({ lat: Number(lat), lon: Number(lon) });
+    if (!position.success) return;
+    centerMap(position.data);
+    router.setParams({ lat: undefined, lon: undefined });
+  }, [lat, lon]);
+}
+
+export function MapScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { isWide, panelWidth } = useLayout();
+  const camera = useRiderCamera();
+  const [headerClearance, setHeaderClearance] = useState(0);
+  const [actionsHeight, setActionsHeight] = useState(TOUCH_SIZE.riding + SPACING.md);
+  const [isLegendOpen, setIsLegendOpen] = useState(false);
+  const [newWaypointPosition, setNewWaypointPosition] = useState<LatLon | null>(null);
+  useCenterParameters(camera);
+
+  return (
+    <View style={styles.screen}>
+      <ActivityMap
+        camera={camera}
+        topClearance={headerClearance}
+        bottomClearance={actionsHeight}
+        onLongPress={setNewWaypointPosition}
+      />
+      <MapHeader
+        onOpenLegend={() => setIsLegendOpen(true)}
+        onClearanceChange={setHeaderClearance}
+      />
+      <View
+        style={[
+          styles.actions,
+          { left: insets.left },
+          isWide ? { width: panelWidth + 2 * SPACING.md } : { right: insets.right },
+        ]}
+        onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}
+      >
+        <ButtonRow>
+          <MarkCampButton isFloating />
+          <DropWaypointButton />
+        </ButtonRow>
+      </View>
+      {isLegendOpen && <LegendSheet onClose={() => setIsLegendOpen(false)} />}
+      {newWaypointPosition && (
+        <NewWaypointSheet
+          position={newWaypointPosition}
+          onClose={() => setNewWaypointPosition(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  actions: {
+    position: "absolute",
+    bottom: 0,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
+    pointerEvents: "box-none",
+  },
+});
