@@ -1,0 +1,5 @@
+import type { FileDevice } from "../services/tracks/fileDevice";
+
+export function createFileDevice(): FileDevice {
+  return {};
+}
