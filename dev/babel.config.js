@@ -1,0 +1,1 @@
+module.exports = require("@slipface/app/babel.config");

@@ -1,0 +1,13 @@
+import { defineScreen, defineState } from "../support/defineScreenshots";
+
+defineScreen("error-unknown-route", (app) => app.openApp({ route: "/no-such-route" }));
+
+defineState("error-storage-full", async (app) => {
+  await app.openApp();
+  await app.expectText("Mark Camp");
+  await app.page.evaluate(
+    () => void globalThis.slipface.services.database.run("PRAGMA query_only = true"),
+  );
+  await app.pressButton("Mark Camp");
+  await app.expectText("Couldn't save");
+});
