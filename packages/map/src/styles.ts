@@ -16,12 +16,16 @@ export const MAP_COLORS = {
 
 export const CLOSURE_STROKE_WIDTH = 2.5;
 
-const MIN_FULL_STROKE_ZOOM = 10;
+const MIN_DETAIL_ZOOM = 10;
 const OVERVIEW_STROKE_SCALE = 0.55;
+
+export function isOverviewZoom(zoom: number): boolean {
+  return zoom < MIN_DETAIL_ZOOM;
+}
 
 /** Roads and closure outlines are thinner in an overview, where they would hide the terrain. */
 export function getAreaStrokeScale(zoom: number): number {
-  return zoom < MIN_FULL_STROKE_ZOOM ? OVERVIEW_STROKE_SCALE : 1;
+  return isOverviewZoom(zoom) ? OVERVIEW_STROKE_SCALE : 1;
 }
 
 export function getClosureStrokeColor(isDimmed: boolean): string {

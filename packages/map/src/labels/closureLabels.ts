@@ -8,6 +8,7 @@ import {
   unprojectPoint,
   type Point,
 } from "../camera/projection";
+import { isOverviewZoom } from "../styles";
 import {
   areOverlapping,
   computeEnvelope,
@@ -23,7 +24,9 @@ import { createLabelText, type LabelText } from "./labelText";
 /** The distance between candidate positions at an integer zoom, in points. */
 const GRID_SPACING = 20;
 /** A closure with a shorter diagonal on screen, in points, would be hidden by its own label. */
-const MIN_LABELED_DIAGONAL = 80;
+const MIN_LABELED_DIAGONAL = 48;
+/** An overview holds many closures, and names only the largest. */
+const MIN_OVERVIEW_LABELED_DIAGONAL = 160;
 
 export interface ProjectedClosure {
   id: string;
@@ -114,7 +117,10 @@ function rankCandidates(candidates: Candidate[]): Point[] {
 export function placeClosureLabel(closure: ProjectedClosure, space: LabelSpace): MapLabel | null {
   const { id, text, envelope } = closure;
   const diagonal = Math.hypot(envelope.right - envelope.left, envelope.bottom - envelope.top);
-  if (diagonal * space.worldSize < MIN_LABELED_DIAGONAL) return null;
+  const minDiagonal = isOverviewZoom(space.zoom)
+    ? MIN_OVERVIEW_LABELED_DIAGONAL
+    : MIN_LABELED_DIAGONAL;
+  if (diagonal * space.worldSize < minDiagonal) return null;
   if (!areOverlapping(envelope, space.worldRectangle)) return null;
 
   const { left, top, right, bottom } = insetRectangle(space.visibleRectangle, text);
