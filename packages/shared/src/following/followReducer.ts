@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { computeDistanceM } from "../geo";
-import { MAX_FIX_ACCURACY_M, type LocationFix } from "../location";
+import { ARRIVAL_RADIUS_M } from "../guidance";
+import { isRedelivery, MAX_FIX_ACCURACY_M, type LocationFix } from "../location";
 import { latLonSchema } from "../schemas";
 import type { FollowRoute } from "./followRoute";
 import {
@@ -10,10 +11,10 @@ import {
   type OffTrackEvent,
 } from "./offTrackAlert";
 import { progressSchema, reverseProgress, updateProgress, type Progress } from "./progress";
-import { isRedelivery } from "./redelivery";
 import { travelDirectionSchema, updateTravelDirection } from "./travelDirection";
 
-const FINISH_RADIUS_M = 30;
+/** Following ends this long after the finish, so that the GPS does not keep running. */
+const FINISH_TIMEOUT_MS = 120_000;
 /** A ride often ends with maneuvers around camp, which the rider need not repeat. */
 const MAX_FINISH_REMAINING_M = 100;
 
@@ -27,13 +28,13 @@ export const followStateSchema = z.object({
   offTrackAlert: offTrackAlertSchema,
   /** Set by the first fix outside the finish, so that starting at the wrong end finishes nothing. */
   isFinishArmed: z.boolean(),
-  isFinished: z.boolean(),
+  finishedAtMs: z.number().nullable(),
 });
 
 /** JSON-serializable, and its size does not depend on the length of the track. */
 export type FollowState = z.infer<typeof followStateSchema>;
 
-export type FollowEvent = OffTrackEvent | "finished";
+export type FollowEvent = OffTrackEvent | "finished" | "timedOut";
 
 export interface FollowResult {
   state: FollowState;
@@ -47,7 +48,7 @@ export const INITIAL_FOLLOW_STATE: FollowState = {
   returnPosition: null,
   offTrackAlert: INITIAL_OFF_TRACK_ALERT,
   isFinishArmed: false,
-  isFinished: false,
+  finishedAtMs: null,
 };
 
 /** An inaccurate fix counts only if its whole accuracy circle is on one side of the threshold. */
@@ -60,7 +61,7 @@ function hasReachedFinish(route: FollowRoute, { alongTrackM, position }: Progres
   const maxRemainingM = Math.min(MAX_FINISH_REMAINING_M, route.lengthM / 2);
   return (
     route.lengthM - alongTrackM <= maxRemainingM &&
-    computeDistanceM(position, route.end) <= FINISH_RADIUS_M
+    computeDistanceM(position, route.end) <= ARRIVAL_RADIUS_M
   );
 }
 
@@ -71,8 +72,11 @@ export function updateFollowState(
   fix: LocationFix,
   offTrackM: number,
 ): FollowResult {
+  if (state.finishedAtMs !== null) {
+    return { state, events: fix.t - state.finishedAtMs >= FINISH_TIMEOUT_MS ? ["timedOut"] : [] };
+  }
   const isRepeated = state.lastFixTimeMs !== null && isRedelivery({ t: state.lastFixTimeMs }, fix);
-  if (state.isFinished || isRepeated) return { state, events: [] };
+  if (isRepeated) return { state, events: [] };
 
   const position = { lat: fix.lat, lon: fix.lon };
   const nearestPosition = route.spatialIndex.findNearestPoint(position);
@@ -93,7 +97,7 @@ export function updateFollowState(
       returnPosition: crossTrackM > offTrackM ? nearestPosition : null,
       offTrackAlert: alert,
       isFinishArmed: !isAtFinish,
-      isFinished,
+      finishedAtMs: isFinished ? fix.t : null,
     },
     events: isFinished ? [...events, "finished"] : events,
   };
@@ -107,6 +111,6 @@ export function reverseFollowState(route: FollowRoute, state: FollowState): Foll
     lastFixTimeMs: null,
     progress: state.progress && reverseProgress(route, state.progress),
     isFinishArmed: false,
-    isFinished: false,
+    finishedAtMs: null,
   };
 }

@@ -1,10 +1,10 @@
 import { computeDistanceM, interpolatePosition, type LatLon } from "../geo";
-import type { LinePoint } from "../trackLines";
+import { buildTrackLines, type LinePoint, type TrackLine } from "../trackLines";
 import { createSpatialIndex, type SpatialIndex } from "./spatialIndex";
 
 export const FOLLOW_DIRECTIONS = ["forward", "reverse"] as const;
 
-/** Closer points are dropped, so that every segment has a direction. */
+/** Closer points are merged, so that every segment has a direction. */
 const MIN_SEGMENT_LENGTH_M = 1;
 const MAX_DRIFT_DISTANCE_M = 20;
 const MAX_DRIFT_SPEED_MPS = 0.5;
@@ -27,6 +27,8 @@ export interface FollowRoute {
   end: LatLon;
   lengthM: number;
   vertices: readonly RouteVertex[];
+  /** The simplified lines that the map draws. */
+  lines: readonly TrackLine<RouteVertex>[];
   segments: readonly RouteSegment[];
   spatialIndex: SpatialIndex<RouteSegment>;
 }
@@ -37,17 +39,20 @@ function isDrift(previous: LinePoint, point: LinePoint, stepM: number): boolean 
   return stepM < Math.min(MAX_DRIFT_SPEED_MPS * elapsedS, MAX_DRIFT_DISTANCE_M);
 }
 
+/** A point that adds no length takes the position before it, and keeps its time for gap detection. */
 function buildVertices(points: readonly LinePoint[], direction: FollowDirection): RouteVertex[] {
-  const vertices: RouteVertex[] = [];
+  let anchor: LinePoint | undefined;
   let lengthM = 0;
-  for (const point of points) {
-    const previous = vertices.at(-1);
-    const stepM = previous ? computeDistanceM(previous, point) : 0;
-    if (previous && (stepM < MIN_SEGMENT_LENGTH_M || isDrift(previous, point, stepM))) continue;
-    lengthM += stepM;
-    const { lat, lon, t, segmentIndex } = point;
-    vertices.push({ lat, lon, t, segmentIndex, alongTrackM: lengthM });
-  }
+  const vertices = points.map((point) => {
+    anchor ??= point;
+    const stepM = computeDistanceM(anchor, point);
+    if (stepM >= MIN_SEGMENT_LENGTH_M && !isDrift(anchor, point, stepM)) {
+      anchor = point;
+      lengthM += stepM;
+    }
+    const { t, segmentIndex } = point;
+    return { lat: anchor.lat, lon: anchor.lon, t, segmentIndex, alongTrackM: lengthM };
+  });
   if (direction === "forward") return vertices;
 
   // Reversing after the filter gives both directions the same vertices and the same length.
@@ -55,23 +60,26 @@ function buildVertices(points: readonly LinePoint[], direction: FollowDirection)
   return vertices.reverse();
 }
 
-/** Builds the route once per track and direction. Returns null if `points` span less than a meter. */
+/** Builds the route once per track and direction. Returns null if the track has no length. */
 export function buildFollowRoute(
   points: readonly LinePoint[],
   direction: FollowDirection,
 ): FollowRoute | null {
   const vertices = buildVertices(points, direction);
   const start = vertices[0];
-  if (!start || vertices.length < 2) return null;
+  if (!start) return null;
 
   const segments: RouteSegment[] = [];
   let end = start;
-  for (const vertex of vertices.slice(1)) {
-    segments.push({ start: end, end: vertex });
+  for (const vertex of vertices) {
+    if (vertex.alongTrackM > end.alongTrackM) segments.push({ start: end, end: vertex });
     end = vertex;
   }
+  if (segments.length === 0) return null;
+
+  const lines = buildTrackLines(vertices);
   const spatialIndex = createSpatialIndex(segments, (start.lat + end.lat) / 2);
-  return { start, end, lengthM: end.alongTrackM, vertices, segments, spatialIndex };
+  return { start, end, lengthM: end.alongTrackM, vertices, lines, segments, spatialIndex };
 }
 
 function getSegment({ segments }: FollowRoute, index: number): RouteSegment {

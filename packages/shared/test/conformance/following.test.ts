@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { buildFollowRoute } from "../../src/following";
 import { parseTrackFile } from "../../src/trackFiles";
 import { buildFix, replayFixes } from "../following/builders";
-import { addGpsDrift } from "../following/gpsDrift";
+import { addGpsNoise } from "../support/rideNoise";
 
 async function readPoints(fileName: string) {
   const bytes = readFileSync(
@@ -30,7 +30,7 @@ describe.each([
         buildFix([0, 0], { lat, lon, t: index * 1000 }),
       );
 
-      const { readings } = replayFixes(route, addGpsDrift(fixes, 5));
+      const { readings } = replayFixes(route, addGpsNoise(fixes, 5));
 
       const errorsM = readings.map(({ completedM }, index) =>
         Math.abs(completedM - route.vertices[index].alongTrackM),

@@ -9,6 +9,7 @@ test("reports the whole length and no target without a fix", () => {
     remainingM: route.lengthM,
     nextPoint: null,
     returnPoint: null,
+    isOnGap: false,
   });
 });
 

@@ -7,7 +7,7 @@ import {
   replayFixes,
   type Offset,
 } from "./builders";
-import { addGpsDrift } from "./gpsDrift";
+import { addGpsNoise } from "../support/rideNoise";
 
 const route = buildRoute(parsePath("0,0 5000,0"));
 
@@ -67,7 +67,7 @@ test("vibrates again after a return to 68% of the threshold", () => {
 });
 
 test("vibrates once while parked for an hour at the threshold", () => {
-  const { events } = replayFixes(route, addGpsDrift(buildFixes(buildStop(50, 3600)), 11));
+  const { events } = replayFixes(route, addGpsNoise(buildFixes(buildStop(50, 3600)), 11));
 
   expect(events.filter((event) => event === "offTrack")).toHaveLength(1);
 });

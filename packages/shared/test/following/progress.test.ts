@@ -12,7 +12,7 @@ import {
   replayFixes,
   replayPath,
 } from "./builders";
-import { addGpsDrift } from "./gpsDrift";
+import { addGpsNoise } from "../support/rideNoise";
 
 const LAP = "1000,0 1000,500 0,500 0,0";
 const LOOP = parsePath(`0,0 ${LAP}`);
@@ -35,7 +35,7 @@ describe.each([
 ])("on %s", (_shape, path) => {
   describe.each(["forward", "reverse"] as const)("in the %s direction", (direction) => {
     const route = buildRoute(path, direction);
-    const fixes = addGpsDrift(buildFixes(direction === "forward" ? path : [...path].reverse()), 7);
+    const fixes = addGpsNoise(buildFixes(direction === "forward" ? path : [...path].reverse()), 7);
 
     test.each([20, 50, 200])("keeps remainingM within 200 m at offTrackM %i", (offTrackM) => {
       const { readings } = replayFixes(route, fixes, { offTrackM });
@@ -108,7 +108,7 @@ describe("joining and leaving", () => {
   test("holds the progress of a rider parked for an hour on an out-and-back", () => {
     const path = [...parsePath("0,0 1500,0"), ...repeatOffset([1500, 2], 3600)];
 
-    const { reading } = replayFixes(buildRoute(OUT_AND_BACK), addGpsDrift(buildFixes(path), 3));
+    const { reading } = replayFixes(buildRoute(OUT_AND_BACK), addGpsNoise(buildFixes(path), 3));
 
     expect(reading.completedM).toBeCloseTo(1500, -2);
   });
@@ -183,6 +183,12 @@ describe("the finish", () => {
 
   test("is not reached by starting at the last point", () => {
     expect(replayPath(route, "1000,0 990,0").events).toEqual([]);
+  });
+
+  test("times out after two minutes", () => {
+    const fixes = buildFixes([[900, 0], ...repeatOffset([1000, 0], 121)]);
+
+    expect(replayFixes(route, fixes).events).toEqual(["finished", "timedOut"]);
   });
 
   test("ends off-track alerts", () => {

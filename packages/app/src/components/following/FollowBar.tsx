@@ -1,5 +1,41 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useFix } from "../../hooks/useFix";
+import { useFormatter } from "../../hooks/useFormatter";
+import { GuidanceBarFrame } from "../guidance/GuidanceBarFrame";
+import { FigureText, Text } from "../ui";
+import { FollowDisc } from "./FollowDisc";
+import { useFollowReadout } from "./useFollowReadout";
 
 export function FollowBar(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const { isStale } = useFix();
+  const readout = useFollowReadout();
+  const finishedText = readout?.isFinished ? t(`following.finished.${readout.direction}`) : null;
+  // The Map tab stays mounted below the other screens, so this announces the finish on all of them.
+  useAnnouncement(finishedText);
+  if (!readout) return null;
+
+  const remaining = formatDistance(readout.remainingM);
+  return (
+    <GuidanceBarFrame
+      disc={<FollowDisc readout={readout} size={48} />}
+      targetName={readout.name}
+      isFinished={readout.isFinished}
+      accessibilityLabel={t("following.open", { name: readout.name, distance: remaining.spoken })}
+      onOpen={() => router.navigate("/follow")}
+    >
+      {readout.isFinished ? (
+        <Text variant="heading">{finishedText}</Text>
+      ) : (
+        <FigureText
+          figure={{ ...remaining, unit: t("following.remainingUnit", { unit: remaining.unit }) }}
+          isStale={isStale}
+        />
+      )}
+    </GuidanceBarFrame>
+  );
 }
