@@ -1,10 +1,12 @@
-import { buildShareLink, type SharedSpot } from "@slipface/shared/shareLinks";
-import { formatDecimalDegrees } from "@slipface/shared/units";
+import { buildShareMessage, type SharedSpot } from "@slipface/shared/shareLinks";
+import { showToast } from "../toasts";
 import type { Services } from "../types";
 
 /** Opens the share sheet with the spot's name, its plain coordinates and its link. */
-export async function shareSpot({ config, devices }: Services, spot: SharedSpot): Promise<void> {
-  await devices.system.shareText(
-    [spot.name, formatDecimalDegrees(spot), buildShareLink(config.shareBaseUrl, spot)].join("\n"),
-  );
+export async function shareSpot(services: Services, spot: SharedSpot): Promise<void> {
+  try {
+    await services.devices.system.shareText(buildShareMessage(services.config.shareBaseUrl, spot));
+  } catch {
+    showToast(services, { message: services.t("sharing.failed") });
+  }
 }

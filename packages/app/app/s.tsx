@@ -1,0 +1,1 @@
+export { SharedSpotScreen as default } from "../src/screens/sharedSpot/SharedSpotScreen";
