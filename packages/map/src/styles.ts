@@ -74,7 +74,8 @@ export const LINE_STROKES: Record<MapLine["style"], readonly StrokeStyle[]> = {
     { color: "rgba(255, 255, 255, 0.7)", width: 5, lineCap: "butt", zIndex: 11 },
     { color: MAP_COLORS.ink, width: 2.5, lineCap: "butt", lineDash: [5, 5], zIndex: 12 },
   ],
-  track: createCasedStrokes({ color: MAP_COLORS.rider, width: 4.5 }, LINE_CASING, 13),
-  recording: createCasedStrokes({ color: "#dc2626", width: 4.5 }, LINE_CASING, 15),
+  recording: createCasedStrokes({ color: "#dc2626", width: 4.5 }, LINE_CASING, 13),
+  // Back To Start follows the ride that is being recorded, so the track is drawn above it.
+  track: createCasedStrokes({ color: MAP_COLORS.rider, width: 4.5 }, LINE_CASING, 15),
   guidance: createCasedStrokes({ color: "#15803d", width: 4.5 }, LINE_CASING, 17),
 };
