@@ -59,7 +59,7 @@ test("a long press opens a new waypoint", async ({ app, page }) => {
 
   await page.mouse.down();
 
-  await app.expectText(/new waypoint/i);
+  await expect(page.getByRole("textbox", { name: /name/i })).toBeVisible();
 });
 
 test("a closure that fills the view shows its name", async ({ app, page }) => {
