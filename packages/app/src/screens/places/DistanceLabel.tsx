@@ -1,0 +1,53 @@
+import type { Place } from "@slipface/catalog";
+import { computeOffset, getCompassPoint } from "@slipface/shared/geo";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { usePlacePosition } from "../../components/places/usePlacePosition";
+import { FigureText, Icon, Text } from "../../components/ui";
+import { useFormatter } from "../../hooks/useFormatter";
+import { SPACING } from "../../theme/tokens";
+import { useFixWhileFocused } from "./useFixWhileFocused";
+
+interface DistanceLabelProps {
+  place: Place;
+  /** Puts the direction beside the distance instead of below it. */
+  isInline: boolean;
+}
+
+/** The live distance and compass point to a place: the only part of a row that a fix re-renders. */
+export function DistanceLabel({ place, isInline }: DistanceLabelProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatOffset } = useFormatter();
+  const position = usePlacePosition(place);
+  const { fix, isStale } = useFixWhileFocused();
+  const offset = fix && computeOffset(fix, position);
+  return (
+    <View
+      aria-label={`${t("common.distance")}, ${formatOffset(offset).spoken}`}
+      style={isInline ? styles.inline : styles.stacked}
+    >
+      <FigureText
+        figure={formatDistance(offset?.distanceM)}
+        size="heading"
+        isStale={isStale || !fix}
+      />
+      {offset && (
+        <View style={styles.direction}>
+          <View style={{ transform: [{ rotate: `${offset.bearingDeg}deg` }] }}>
+            <Icon name="navigation" size={16} color={isStale ? "mutedText" : "primary"} />
+          </View>
+          <Text variant="captionStrong" color="mutedText">
+            {getCompassPoint(offset.bearingDeg)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.md },
+  stacked: { alignItems: "flex-end" },
+  direction: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+});
