@@ -1,1 +1,6 @@
-module.exports = require("../../jest.base.cjs");
+const { projects } = require("../../jest.base.cjs");
+
+// Reading a global in Jest's sandbox is slow, and the pixel loops read these for every pixel.
+const sandboxInjectedGlobals = ["Math", "Number"];
+
+module.exports = { projects: projects.map((project) => ({ ...project, sandboxInjectedGlobals })) };

@@ -6,13 +6,14 @@ function blurRows(values: Float32Array, width: number, radiusPx: number): Float3
   for (let first = 0; first < values.length; first += width) {
     const last = first + width - 1;
     let sum = 0;
-    for (let offset = -radiusPx; offset < radiusPx; offset++) {
+    for (let offset = -radiusPx; offset <= radiusPx; offset++) {
       sum += values[clamp(first + offset, first, last)] ?? 0;
     }
     for (let index = first; index <= last; index++) {
-      sum += values[Math.min(index + radiusPx, last)] ?? 0;
       blurred[index] = sum * scale;
-      sum -= values[Math.max(index - radiusPx, first)] ?? 0;
+      const added = values[Math.min(index + radiusPx + 1, last)] ?? 0;
+      const removed = values[Math.max(index - radiusPx, first)] ?? 0;
+      sum += added - removed;
     }
   }
   return blurred;

@@ -9,7 +9,8 @@ import {
 import { getCellWindow, listCells, type Cell, type PixelWindow } from "./pixelWindow";
 
 export const TILE_SIZE_PX = 512;
-export const MIN_ZOOM = 9;
+/** A phone shows the whole area near zoom 8, and the native maps never scale a tile down. */
+export const MIN_ZOOM = 7;
 
 /** An XYZ tile: `column` is x, and `row` is y, counted from the north. */
 export interface Tile extends Cell {
@@ -52,15 +53,28 @@ export function getWorldGrid(
   };
 }
 
-export function getTileGrid(tile: Tile): MercatorGrid {
-  return getWorldGrid(getCellWindow(tile, TILE_SIZE_PX), tile.zoom);
+function listZoomWindows(bounds: Bounds, maxZoom: number): { zoom: number; window: PixelWindow }[] {
+  const zooms = Array.from({ length: maxZoom - MIN_ZOOM + 1 }, (_, index) => MIN_ZOOM + index);
+  return zooms.map((zoom) => ({ zoom, window: getWorldWindow(projectBounds(bounds), zoom) }));
 }
 
 /** Lists the full pyramid over `bounds`, from MIN_ZOOM to `maxZoom`. */
 export function listTiles(bounds: Bounds, maxZoom: number): Tile[] {
-  const zooms = Array.from({ length: maxZoom - MIN_ZOOM + 1 }, (_, index) => MIN_ZOOM + index);
-  return zooms.flatMap((zoom) => {
-    const cells = listCells(getWorldWindow(projectBounds(bounds), zoom), TILE_SIZE_PX);
-    return cells.map((cell) => ({ ...cell, zoom }));
-  });
+  return listZoomWindows(bounds, maxZoom).flatMap(({ zoom, window }) =>
+    listCells(window, TILE_SIZE_PX).map((cell) => ({ ...cell, zoom })),
+  );
+}
+
+function countSpannedTiles(startPx: number, lengthPx: number): number {
+  return Math.ceil((startPx + lengthPx) / TILE_SIZE_PX) - Math.floor(startPx / TILE_SIZE_PX);
+}
+
+/** Returns the length of `listTiles` without building it: mistyped bounds can span billions of tiles. */
+export function countTiles(bounds: Bounds, maxZoom: number): number {
+  return listZoomWindows(bounds, maxZoom).reduce(
+    (sum, { window }) =>
+      sum +
+      countSpannedTiles(window.left, window.width) * countSpannedTiles(window.top, window.height),
+    0,
+  );
 }

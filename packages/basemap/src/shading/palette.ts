@@ -13,22 +13,22 @@ function createColor(hex: number): Color {
 
 /** Fills tiles outside the bounds. The map uses the same color as its background. */
 export const BACKGROUND_COLOR = createColor(0xcdbda3);
-export const SAND_COLOR = createColor(0xecca94);
-export const SHADOW_COLOR = createColor(0x6e4526);
+export const SAND_COLOR = createColor(0xe9c896);
+export const SHADOW_COLOR = createColor(0x744226);
 export const HIGHLIGHT_COLOR = createColor(0xfff6de);
 export const SLIP_FACE_COLOR = createColor(0xc4521c);
 
 /** The reflectance assumed where none was measured: open desert. */
-export const DEFAULT_REFLECTANCE = 0.135;
+export const DEFAULT_REFLECTANCE = 0.15;
 
-const DARKEST_STOP = { reflectance: 0.05, color: createColor(0xa9a390) };
+const DARKEST_STOP = { reflectance: 0.05, color: createColor(0xb3a78f) };
 /** From fields, water and dark rock, through gravel, to dune sand. */
 const REFLECTANCE_STOPS = [
-  { reflectance: 0.11, color: createColor(0xbfb39e) },
-  { reflectance: 0.16, color: BACKGROUND_COLOR },
-  { reflectance: 0.195, color: createColor(0xd9c5a2) },
-  { reflectance: 0.22, color: SAND_COLOR },
-  { reflectance: 0.27, color: createColor(0xf2d29d) },
+  { reflectance: 0.11, color: createColor(0xc3b49a) },
+  { reflectance: 0.16, color: createColor(0xcfbc9d) },
+  { reflectance: 0.205, color: createColor(0xdcc39c) },
+  { reflectance: 0.24, color: SAND_COLOR },
+  { reflectance: 0.28, color: createColor(0xefcf9d) },
 ];
 
 /** Returns the relief palette's color for ground of a reflectance from 0 to 1. */

@@ -6,8 +6,8 @@ import type { Raster } from "../sources/types";
 import { TASK_CONCURRENCY, type TaskRunner } from "../workers/taskRunner";
 import type { Pyramid } from "./pyramid";
 
-/** Coarser than a pixel at the minimum zoom. */
-const TOP_LEVEL_RESOLUTION_M = 200;
+/** Close to the pixel size of the minimum zoom. */
+const TOP_LEVEL_RESOLUTION_M = 350;
 
 function createPyramid(
   { kind, georeference, resolutionM, featherM, metadata }: Raster,

@@ -1,7 +1,7 @@
 import { smoothstep } from "../grid/interpolation";
 import type { MercatorGrid } from "../grid/mercator";
 import type { Pyramid } from "./pyramid";
-import { warpBands, warpFootprint, type WarpedBands } from "./warp";
+import { warpBands, warpFootprint } from "./warp";
 
 /** Rasters whose resolutions differ by less than this factor are sheets of one layer. */
 const MAX_SHEET_RESOLUTION_RATIO = 1.4;
@@ -12,110 +12,125 @@ const EDGE_FOOTPRINT = 0.65;
 /** Keeps a sheet's outermost pixels in use where no other sheet overlaps them. */
 const MIN_SHEET_WEIGHT = 0.001;
 
-/** The rasters of one resolution, joined on a grid. */
-export interface Layer {
-  resolutionM: number;
+interface LayerPixels {
   /** NaN where the layer has no data. */
   bands: Float32Array[];
-  /** Falls to 0 toward the edge of the data; null when it is 1 throughout. */
+  /** Falls to 0 toward the edge of the data; null when the layer hides all that is beneath it. */
   opacities: Float32Array | null;
 }
 
-interface Sheet {
-  warped: WarpedBands | null;
-  footprint: Float32Array | null;
+/** The rasters of one resolution, joined on a grid. */
+export interface Layer extends LayerPixels {
+  resolutionM: number;
 }
 
-function groupByResolution(
-  pyramids: readonly Pyramid[],
-): { resolutionM: number; members: Pyramid[] }[] {
-  const groups: { resolutionM: number; members: Pyramid[] }[] = [];
-  for (const pyramid of pyramids.toSorted(
-    (first, second) => first.resolutionM - second.resolutionM,
-  )) {
+type Sheets = [Pyramid, ...Pyramid[]];
+
+/** Returns the groups from the finest to the coarsest. */
+function groupByResolution(pyramids: readonly Pyramid[]): Sheets[] {
+  const groups: Sheets[] = [];
+  const sortedPyramids = pyramids.toSorted((left, right) => left.resolutionM - right.resolutionM);
+  for (const pyramid of sortedPyramids) {
     const group = groups.at(-1);
-    if (group && pyramid.resolutionM < group.resolutionM * MAX_SHEET_RESOLUTION_RATIO) {
-      group.members.push(pyramid);
+    if (group && pyramid.resolutionM < group[0].resolutionM * MAX_SHEET_RESOLUTION_RATIO) {
+      group.push(pyramid);
     } else {
-      groups.push({ resolutionM: pyramid.resolutionM, members: [pyramid] });
+      groups.push([pyramid]);
     }
   }
   return groups;
+}
+
+/** Adds `values` * `weights` to `sums`. Null stands for 1 throughout. */
+function accumulate(
+  sums: Float32Array,
+  values: Float32Array | null,
+  weights: Float32Array | null,
+): void {
+  for (let index = 0; index < sums.length; index++) {
+    const value = values === null ? 1 : (values[index] ?? 0);
+    const weight = weights === null ? 1 : (weights[index] ?? 0);
+    sums[index] = (sums[index] ?? 0) + value * weight;
+  }
+}
+
+/** Divides `sums` by `weightSums`, and marks the pixels beyond the edge of the data as missing. */
+function normalize(sums: Float32Array, weightSums: Float32Array, coverage: Float32Array): void {
+  for (let index = 0; index < sums.length; index++) {
+    const isCovered = (coverage[index] ?? 0) >= MIN_COVERAGE;
+    sums[index] = isCovered ? (sums[index] ?? 0) / (weightSums[index] ?? 1) : NaN;
+  }
+}
+
+function computeOpacities(
+  footprint: Float32Array | null,
+  coverage: Float32Array | null,
+): Float32Array | null {
+  const pixelCount = (footprint ?? coverage)?.length;
+  if (pixelCount === undefined) return null;
+  const opacities = new Float32Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) {
+    const edgeOpacity =
+      footprint === null ? 1 : smoothstep(EDGE_FOOTPRINT, 1, footprint[index] ?? 0);
+    const holeOpacity = coverage === null ? 1 : smoothstep(MIN_COVERAGE, 1, coverage[index] ?? 0);
+    opacities[index] = edgeOpacity * holeOpacity;
+  }
+  return opacities;
 }
 
 /**
  * Averages the sheets. Overlapping sheets cross-fade. Where two abut, their coverages and their
  * footprints each sum to 1, so the join is not feathered and reads as one raster.
  */
-function joinSheets(
-  sheets: readonly Sheet[],
-  bandCount: number,
-  pixelCount: number,
-): Omit<Layer, "resolutionM"> {
-  const bands = Array.from({ length: bandCount }, () => new Float32Array(pixelCount));
+function joinSheets(pyramids: readonly Pyramid[], grid: MercatorGrid): LayerPixels | null {
+  const pixelCount = grid.width * grid.height;
+  const bands: Float32Array[] = [];
   const weightSums = new Float32Array(pixelCount);
   const coverageSums = new Float32Array(pixelCount);
   const footprintSums = new Float32Array(pixelCount);
-  for (const { warped, footprint } of sheets) {
-    const weights = new Float32Array(pixelCount);
-    for (let index = 0; index < pixelCount; index++) {
-      const footprintValue = footprint?.[index] ?? 1;
-      const coverage = warped === null ? 0 : (warped.coverage?.[index] ?? 1);
-      const weight = MIN_SHEET_WEIGHT + smoothstep(EDGE_FOOTPRINT, 1, footprintValue);
-      weights[index] = weight;
-      weightSums[index] = (weightSums[index] ?? 0) + coverage * weight;
-      coverageSums[index] = (coverageSums[index] ?? 0) + coverage;
-      footprintSums[index] = (footprintSums[index] ?? 0) + footprintValue;
-    }
-    for (const [bandIndex, sums] of bands.entries()) {
-      const values = warped?.bands[bandIndex];
-      if (values === undefined) continue;
-      for (let index = 0; index < pixelCount; index++) {
-        sums[index] = (sums[index] ?? 0) + (values[index] ?? 0) * (weights[index] ?? 0);
-      }
+  for (const pyramid of pyramids) {
+    const footprint = warpFootprint(pyramid, grid);
+    accumulate(footprintSums, footprint, null);
+    const warped = warpBands(pyramid, grid);
+    if (warped === null) continue;
+    const weights =
+      computeOpacities(footprint, null)?.map((opacity) => opacity + MIN_SHEET_WEIGHT) ?? null;
+    accumulate(coverageSums, warped.coverage, null);
+    accumulate(weightSums, warped.coverage, weights);
+    for (const [bandIndex, values] of warped.bands.entries()) {
+      const sums = (bands[bandIndex] ??= new Float32Array(pixelCount));
+      accumulate(sums, values, weights);
     }
   }
-
-  for (const sums of bands) {
-    for (let index = 0; index < pixelCount; index++) {
-      const isCovered = (coverageSums[index] ?? 0) >= MIN_COVERAGE;
-      sums[index] = isCovered ? (sums[index] ?? 0) / (weightSums[index] ?? 1) : NaN;
-    }
-  }
-  const opacities = new Float32Array(pixelCount);
-  for (let index = 0; index < pixelCount; index++) {
-    opacities[index] =
-      smoothstep(EDGE_FOOTPRINT, 1, footprintSums[index] ?? 0) *
-      smoothstep(MIN_COVERAGE, 1, coverageSums[index] ?? 0);
-  }
-  return { bands, opacities };
+  if (bands.length === 0) return null;
+  for (const sums of bands) normalize(sums, weightSums, coverageSums);
+  return { bands, opacities: computeOpacities(footprintSums, coverageSums) };
 }
 
-function readSheets(
-  pyramids: readonly Pyramid[],
-  grid: MercatorGrid,
-): Omit<Layer, "resolutionM"> | null {
-  const warpedSheets = pyramids.map((pyramid) => warpBands(pyramid, grid));
-  const visible = warpedSheets.find((warped) => warped !== null);
-  if (visible === undefined) return null;
-  const sheets = pyramids.map((pyramid, index) => ({
-    warped: warpedSheets[index] ?? null,
-    footprint: warpFootprint(pyramid, grid),
-  }));
-  const isOneOpaqueSheet =
-    sheets.length === 1 && sheets[0]?.footprint === null && visible.coverage === null;
-  if (isOneOpaqueSheet) return { bands: visible.bands, opacities: null };
-  return joinSheets(sheets, visible.bands.length, grid.width * grid.height);
+function readSheet(pyramid: Pyramid, grid: MercatorGrid, isFeathered: boolean): LayerPixels | null {
+  const warped = warpBands(pyramid, grid);
+  if (warped === null) return null;
+  const { bands, coverage } = warped;
+  if (coverage !== null) for (const values of bands) normalize(values, coverage, coverage);
+  return {
+    bands,
+    opacities: isFeathered ? computeOpacities(warpFootprint(pyramid, grid), coverage) : null,
+  };
 }
 
-/** Returns the layers that show on `grid`, from the coarsest to the finest. */
+/** Returns the layers that show on `grid`, from the coarsest to the finest. `pyramids` are of one kind. */
 export function readLayers(pyramids: readonly Pyramid[], grid: MercatorGrid): Layer[] {
+  const groups = groupByResolution(pyramids);
   const layers: Layer[] = [];
-  for (const { resolutionM, members } of groupByResolution(pyramids)) {
-    const layer = readSheets(members, grid);
-    if (layer === null) continue;
-    layers.unshift({ ...layer, resolutionM });
-    if (layer.opacities === null) break;
+  for (const sheets of groups) {
+    const [sheet] = sheets;
+    // Imagery fades into the relief palette, but the coarsest heights have nothing to fade into.
+    const isFeathered = sheet.kind !== "elevation" || sheets !== groups.at(-1);
+    const pixels =
+      sheets.length === 1 ? readSheet(sheet, grid, isFeathered) : joinSheets(sheets, grid);
+    if (pixels === null) continue;
+    layers.unshift({ ...pixels, resolutionM: sheet.resolutionM });
+    if (pixels.opacities === null) break;
   }
   return layers;
 }

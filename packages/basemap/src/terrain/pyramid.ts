@@ -9,7 +9,7 @@ import {
 } from "../grid/pixelWindow";
 import type { Raster } from "../sources/types";
 
-export const CHUNK_SIZE_PX = 512;
+export const CHUNK_SIZE_PX = 256;
 
 /**
  * A raster decoded to uncompressed chunk files, in its own CRS. Each level has half the resolution

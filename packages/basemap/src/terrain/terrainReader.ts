@@ -40,9 +40,9 @@ function createResolutionBand(heightsM: Float32Array, resolutionM: number): Floa
   return band;
 }
 
-function mergeElevation(layers: readonly Layer[], pixelCount: number): Elevation {
-  const heightsM = new Float32Array(pixelCount).fill(NaN);
-  const sourceResolutionsM = new Float32Array(pixelCount).fill(NaN);
+function mergeElevation([base, ...layers]: readonly Layer[], pixelCount: number): Elevation {
+  const heightsM = base?.bands[0] ?? new Float32Array(pixelCount).fill(NaN);
+  const sourceResolutionsM = createResolutionBand(heightsM, base?.resolutionM ?? NaN);
   for (const layer of layers) {
     const bands = layer.bands.flatMap((band) => [
       band,

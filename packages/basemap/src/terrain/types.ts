@@ -16,7 +16,10 @@ export interface GroundColors {
   photographWeights: Float32Array | null;
 }
 
-/** Merges every source onto any grid. The cost of a read depends on the grid's pixel count alone. */
+/**
+ * Merges every source onto any grid. The cost of a read depends on the grid's pixel count alone,
+ * and the caller owns the arrays that it returns.
+ */
 export interface TerrainReader {
   readElevation(grid: MercatorGrid): Elevation;
   readGroundColors(grid: MercatorGrid): GroundColors;

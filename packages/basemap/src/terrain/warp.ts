@@ -8,13 +8,9 @@ import {
   replaceMissingValues,
 } from "../grid/missingValues";
 import { expandWindow } from "../grid/pixelWindow";
+import { applyPrefilter, KERNEL_MARGIN_PX } from "./bSpline";
 import { listBands, readWindow, type Pyramid } from "./pyramid";
-import {
-  computeSamplePositions,
-  KERNEL_MARGIN_PX,
-  prefilterBSpline,
-  sampleBSpline,
-} from "./resample";
+import { createResampler } from "./resample";
 
 /** A level is used until its pixels are this much larger than the requested ones. */
 const MAX_ENLARGEMENT = 1.25;
@@ -58,17 +54,16 @@ export function warpBands(pyramid: Pyramid, grid: MercatorGrid): WarpedBands | n
   const missingCount = countMissingValues(firstBand);
   if (missingCount === firstBand.length) return null;
 
-  const positions = computeSamplePositions(grid, createLevelTransform(pyramid, level, window));
+  const resample = createResampler(
+    grid,
+    createLevelTransform(pyramid, level, window),
+    window.width,
+  );
+  const filteredBands = bands.map((values) => applyPrefilter(values, window.width));
+  if (missingCount === 0) return { bands: filteredBands.map(resample), coverage: null };
   return {
-    bands: bands.map((values) => {
-      const filtered = prefilterBSpline(values, window.width);
-      const finite = missingCount > 0 ? replaceMissingValues(filtered, 0) : filtered;
-      return sampleBSpline(finite, window.width, positions);
-    }),
-    coverage:
-      missingCount > 0
-        ? sampleBSpline(createValidityMask(firstBand), window.width, positions)
-        : null,
+    bands: filteredBands.map((values) => resample(replaceMissingValues(values, 0))),
+    coverage: resample(createValidityMask(firstBand)),
   };
 }
 
@@ -88,9 +83,10 @@ export function warpFootprint(pyramid: Pyramid, grid: MercatorGrid): Float32Arra
   const values = readWindow({ pyramid, level, bandIndex: 0 }, window);
   if (values === null) return new Float32Array(grid.width * grid.height);
   if (countMissingValues(values) === 0) return null;
-  return sampleBSpline(
-    blurGrid(createValidityMask(values), window.width, radiusPx),
+  const resample = createResampler(
+    grid,
+    createLevelTransform(pyramid, level, window),
     window.width,
-    computeSamplePositions(grid, createLevelTransform(pyramid, level, window)),
   );
+  return resample(blurGrid(createValidityMask(values), window.width, radiusPx));
 }

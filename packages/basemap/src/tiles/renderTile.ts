@@ -3,8 +3,9 @@ import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import sharp, { type JpegOptions, type Sharp } from "sharp";
 import { lerp, smoothstep } from "../grid/interpolation";
-import { projectBounds, type MercatorGrid } from "../grid/mercator";
-import { getTileGrid, type Tile } from "../grid/tileGrid";
+import { projectBounds } from "../grid/mercator";
+import { getCellWindow, intersectWindows, type PixelWindow } from "../grid/pixelWindow";
+import { getWorldGrid, getWorldWindow, TILE_SIZE_PX, type Tile } from "../grid/tileGrid";
 import { BACKGROUND_COLOR } from "../shading/palette";
 import { shadeTerrain } from "../shading/shadeTerrain";
 import type { Pyramid } from "../terrain/pyramid";
@@ -27,21 +28,32 @@ export interface MeasureTileTask extends TileTask {
   encodings: readonly JpegOptions[];
 }
 
-/** Fades `pixels` into the background color at the edge of `bounds`, and fills the rest with it. */
-function maskOutsideBounds(pixels: Uint8ClampedArray, grid: MercatorGrid, bounds: Bounds): void {
-  const { minX, minY, maxX, maxY } = projectBounds(bounds);
-  const fadeWidth = EDGE_FADE_PX * grid.pixelSize;
-  const columnOpacities = Float32Array.from({ length: grid.width }, (_, column) => {
-    const x = grid.minX + (column + 0.5) * grid.pixelSize;
-    return smoothstep(0, fadeWidth, Math.min(x - minX, maxX - x));
-  });
-  for (let row = 0; row < grid.height; row++) {
-    const y = grid.maxY - (row + 0.5) * grid.pixelSize;
-    const rowOpacity = smoothstep(0, fadeWidth, Math.min(y - minY, maxY - y));
-    for (let column = 0; column < grid.width; column++) {
-      const opacity = rowOpacity * (columnOpacities[column] ?? 0);
+/** Fades the pixels of `window` into the background color along the edges of `boundsWindow`. */
+function fadeEdges(
+  pixels: Uint8ClampedArray,
+  window: PixelWindow,
+  boundsWindow: PixelWindow,
+): void {
+  function computeOpacities(start: number, length: number, boundsLength: number): Float32Array {
+    return Float32Array.from({ length }, (_, index) =>
+      smoothstep(0, EDGE_FADE_PX, Math.min(start + index + 1, boundsLength - start - index)),
+    );
+  }
+  const columnOpacities = computeOpacities(
+    window.left - boundsWindow.left,
+    window.width,
+    boundsWindow.width,
+  );
+  const rowOpacities = computeOpacities(
+    window.top - boundsWindow.top,
+    window.height,
+    boundsWindow.height,
+  );
+  for (let row = 0; row < window.height; row++) {
+    for (let column = 0; column < window.width; column++) {
+      const opacity = (rowOpacities[row] ?? 0) * (columnOpacities[column] ?? 0);
       if (opacity === 1) continue;
-      const offset = 3 * (row * grid.width + column);
+      const offset = 3 * (row * window.width + column);
       pixels[offset] = lerp(BACKGROUND_COLOR.red, pixels[offset] ?? 0, opacity);
       pixels[offset + 1] = lerp(BACKGROUND_COLOR.green, pixels[offset + 1] ?? 0, opacity);
       pixels[offset + 2] = lerp(BACKGROUND_COLOR.blue, pixels[offset + 2] ?? 0, opacity);
@@ -49,11 +61,23 @@ function maskOutsideBounds(pixels: Uint8ClampedArray, grid: MercatorGrid, bounds
   }
 }
 
+/** Shades the part of a tile that is inside the bounds, and fills the rest with the background. */
 function renderTile({ pyramids, bounds, tile }: TileTask): Sharp {
-  const grid = getTileGrid(tile);
-  const pixels = shadeTerrain(createTerrainReader(pyramids), grid);
-  maskOutsideBounds(pixels, grid, bounds);
-  return sharp(pixels, { raw: { width: grid.width, height: grid.height, channels: 3 } });
+  const tileWindow = getCellWindow(tile, TILE_SIZE_PX);
+  const boundsWindow = getWorldWindow(projectBounds(bounds), tile.zoom);
+  const window = intersectWindows(tileWindow, boundsWindow) ?? tileWindow;
+  const pixels = shadeTerrain(createTerrainReader(pyramids), getWorldGrid(window, tile.zoom));
+  fadeEdges(pixels, window, boundsWindow);
+  const { width, height } = window;
+  const left = window.left - tileWindow.left;
+  const top = window.top - tileWindow.top;
+  return sharp(pixels, { raw: { width, height, channels: 3 } }).extend({
+    left,
+    top,
+    right: TILE_SIZE_PX - left - width,
+    bottom: TILE_SIZE_PX - top - height,
+    background: { r: BACKGROUND_COLOR.red, g: BACKGROUND_COLOR.green, b: BACKGROUND_COLOR.blue },
+  });
 }
 
 /** Writes `{z}/{x}/{y}.jpg` and returns its size in bytes. */

@@ -12,8 +12,8 @@ const MAX_SIZE_MB = 150;
 /** A prime, so that the samples do not line up in one column of tiles. */
 const SAMPLE_INTERVAL = 23;
 
-/** Relief is mostly smooth gradients, which compress well and would show bands at a lower quality. */
-const RELIEF_ENCODING: JpegOptions = { quality: 88 };
+/** Relief's smooth gradients would show bands at a lower quality. Table 3 is mozjpeg's default. */
+const RELIEF_ENCODING: JpegOptions = { quality: 88, quantizationTable: 3 };
 const SMALLEST_AERIAL_ENCODING: JpegOptions = { quality: 50, mozjpeg: true };
 const AERIAL_ENCODINGS = [85, 78, 70, 60].map((quality) => ({
   ...SMALLEST_AERIAL_ENCODING,

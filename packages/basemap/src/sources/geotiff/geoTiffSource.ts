@@ -15,7 +15,7 @@ import { readTiff } from "../tiff";
 import type { Raster, RasterBlock, RasterKind, RasterSource, SourceMetadata } from "../types";
 import { readGeoreference } from "./readGeoreference";
 
-const BLOCK_SIZE_PX = 2 * CHUNK_SIZE_PX;
+const BLOCK_SIZE_PX = 4 * CHUNK_SIZE_PX;
 /** Data beyond the bounds forms the horizon of the place pictures. */
 const PADDING_M = 25_000;
 const FEATHER_M: Record<RasterKind, number> = {

@@ -1,0 +1,83 @@
+import { RADIANS_PER_DEGREE } from "@slipface/shared/geo";
+import type { Elevation } from "../terrain/types";
+import { convertToSlope, type Gradients } from "./surface";
+
+const CONTRAST = 1.45;
+/** The lighting of a slope of about 1°. */
+const NOISE_LIGHTING = 0.035;
+/** The lighting of one meter above the mean height, up to a pixel size of RELIEF_PIXEL_SIZE_M. */
+const RELIEF_LIGHTING_PER_M = 0.08;
+const RELIEF_PIXEL_SIZE_M = 8;
+const MAX_RELIEF_LIGHTING = 0.45;
+
+const LIGHT_ALTITUDE_DEG = 40;
+const LIGHTS = [
+  { azimuthDeg: 330, weight: 0.6 },
+  { azimuthDeg: 285, weight: 0.25 },
+  { azimuthDeg: 15, weight: 0.15 },
+];
+
+/** Lambertian lights add linearly, so they reduce to one vector. Its vertical component is 1. */
+function sumLights(getComponent: (azimuthRad: number) => number): number {
+  const components = LIGHTS.map(
+    ({ azimuthDeg, weight }) => weight * getComponent(azimuthDeg * RADIANS_PER_DEGREE),
+  );
+  return (
+    components.reduce((sum, component) => sum + component) / convertToSlope(LIGHT_ALTITUDE_DEG)
+  );
+}
+
+const LIGHT_EAST = sumLights(Math.sin);
+const LIGHT_NORTH = sumLights(Math.cos);
+
+/** Compresses `value` smoothly into the range from -`limit` to `limit`. */
+function applySoftClip(value: number, limit: number): number {
+  return (value * limit) / Math.sqrt(limit * limit + value * value);
+}
+
+/** Fades the faint lighting of nearly level ground, which is mostly a survey's noise and sheet edges. */
+function suppressNoise(lighting: number): number {
+  const square = lighting * lighting;
+  return (lighting * square) / (square + NOISE_LIGHTING * NOISE_LIGHTING);
+}
+
+/** Returns 0 for level ground, a negative number in shadow and a positive one facing the light. */
+function computeHillshade(
+  eastGradient: number,
+  northGradient: number,
+  resolutionM: number,
+): number {
+  // Coarse pixels average slopes away, so they get more relief: 1.9x at 4 m and 3x at 48 m.
+  const exaggeration = 1.45 + 0.22 * Math.sqrt(resolutionM);
+  const east = eastGradient * exaggeration;
+  const north = northGradient * exaggeration;
+  return (
+    (1 - east * LIGHT_EAST - north * LIGHT_NORTH) / Math.sqrt(1 + east * east + north * north) - 1
+  );
+}
+
+/**
+ * Returns each pixel's tone, from -1 (full shadow) to 1 (full highlight): a hillshade, plus the height
+ * above `meanHeightsM`, which darkens bowls and lightens crests. A missing height has the tone 0.
+ */
+export function computeTones(
+  { heightsM, sourceResolutionsM }: Elevation,
+  { east, north }: Gradients,
+  meanHeightsM: Float32Array,
+  pixelSizeM: number,
+): Float32Array {
+  // Zoomed out, the mean spans more ground and the heights above it are larger.
+  const lightingPerM =
+    RELIEF_LIGHTING_PER_M / Math.sqrt(Math.max(1, pixelSizeM / RELIEF_PIXEL_SIZE_M));
+  const tones = new Float32Array(heightsM.length);
+  for (let index = 0; index < tones.length; index++) {
+    const reliefM = (heightsM[index] ?? 0) - (meanHeightsM[index] ?? 0);
+    if (Number.isNaN(reliefM)) continue;
+    const resolutionM = Math.max(sourceResolutionsM[index] ?? 0, pixelSizeM);
+    const lighting =
+      computeHillshade(east[index] ?? 0, north[index] ?? 0, resolutionM) +
+      applySoftClip(reliefM * lightingPerM, MAX_RELIEF_LIGHTING);
+    tones[index] = applySoftClip(CONTRAST * suppressNoise(lighting), 1);
+  }
+  return tones;
+}
