@@ -1,8 +1,7 @@
 // Decides which fixes become track points, and where a segment ends.
 import { z } from "zod";
 import { computeDistanceM } from "../geo";
-import { MAX_FIX_ACCURACY_M } from "../location";
-import { MINUTE_MS } from "../units";
+import { isRedelivery, MAX_FIX_ACCURACY_M } from "../location";
 import {
   computeElapsedS,
   createRidePoint,
@@ -12,8 +11,6 @@ import {
   type RidePoint,
 } from "./ridePoint";
 
-/** A fix up to this much older than the last one is a repeated or late delivery, not a clock step. */
-const MAX_REDELIVERY_AGE_MS = 10 * MINUTE_MS;
 const MAX_TRAVEL_SPEED_MPS = 60;
 /** This many consecutive rejected fixes that agree with each other start a new segment. */
 const RECOVERY_FIX_COUNT = 3;
@@ -48,11 +45,6 @@ export const INITIAL_FIX_FILTER_STATE: FixFilterState = {
 
 function hasUsableAccuracy(fix: RideFix): boolean {
   return fix.accuracyM >= 0 && fix.accuracyM <= MAX_FIX_ACCURACY_M;
-}
-
-function isRedelivery(previous: RideFix, fix: RideFix): boolean {
-  const ageMs = previous.t - fix.t;
-  return ageMs >= 0 && ageMs <= MAX_REDELIVERY_AGE_MS;
 }
 
 /** After a backward clock step the elapsed time is negative, so no position is reachable. */

@@ -31,8 +31,10 @@ export const INITIAL_RECORDER_STATE: RecorderState = {
   statistics: INITIAL_STATISTICS_STATE,
 };
 
+/** Returns `state` itself when `fix` changes nothing. */
 export function recordFix(state: RecorderState, fix: RideFix): RecorderResult {
   const { state: filter, points } = filterFix(state.filter, fix);
+  if (filter === state.filter) return { state, points };
   const statistics = points.reduce(updateStatistics, state.statistics);
   return { state: { filter, statistics }, points };
 }
@@ -58,6 +60,15 @@ export function pauseRecorder(state: RecorderState): RecorderState {
 
 export function resumeRecorder(state: RecorderState): RecorderState {
   return { ...state, filter: { ...state.filter, rejectedFixes: [], isPaused: false } };
+}
+
+/** Marks `fix` as received without recording it, so that `recordFix` drops it as a repeat. */
+export function skipFix(state: RecorderState, fix: RideFix): RecorderState {
+  return { ...state, filter: { ...state.filter, lastAcceptedFix: fix } };
+}
+
+export function getLastAcceptedFix(state: RecorderState): RideFix | null {
+  return state.filter.lastAcceptedFix;
 }
 
 export function getRecorderStatistics(state: RecorderState): TrackStatistics {

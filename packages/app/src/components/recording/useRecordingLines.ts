@@ -1,7 +1,19 @@
 import type { MapLine } from "@slipface/map";
+import { buildLiveLines } from "@slipface/shared/recording";
+import { useMemo } from "react";
+import { useAppStore } from "../../hooks/useAppStore";
 
-const NO_LINES: readonly MapLine[] = [];
+const LINE_STYLES = { ridden: "recording", gap: "gap" } as const;
 
 export function useRecordingLines(): readonly MapLine[] {
-  return NO_LINES;
+  const liveLine = useAppStore("recording", (recording) => recording.liveLine);
+  return useMemo(
+    () =>
+      buildLiveLines(liveLine).map(({ kind, positions }, lineIndex) => ({
+        id: `recording-${kind}-${lineIndex}`,
+        style: LINE_STYLES[kind],
+        positions,
+      })),
+    [liveLine],
+  );
 }

@@ -1,12 +1,57 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "../../components/layout";
+import { StyleSheet, View } from "react-native";
+import { PanelScreen } from "../../components/layout";
+import { ActivityMap } from "../../components/map/ActivityMap";
+import { useRiderCamera } from "../../components/map/useRiderCamera";
+import { useAppStore } from "../../hooks/useAppStore";
+import { useLayout } from "../../hooks/useLayout";
+import { useWakeLock } from "../../hooks/useWakeLock";
+import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
+import { GpsChip } from "../map/GpsChip";
+import { IdlePanel } from "./IdlePanel";
+import { NotificationsRow } from "./NotificationsRow";
+import { BackToStartButton, RideControls } from "./RideControls";
+import { RidePanel } from "./RidePanel";
+import { RideStatusChip } from "./RideStatusChip";
 
 export function RecordScreen(): ReactNode {
-  const { t } = useTranslation();
+  const camera = useRiderCamera();
+  const isFocused = useIsFocused();
+  const { isShort } = useLayout();
+  const status = useAppStore("recording", (recording) => recording.status);
+  useWakeLock(isFocused && status === "recording");
+
   return (
-    <Screen hasBackButton={false} title={t("common.tabs.record")}>
-      {null}
-    </Screen>
+    <PanelScreen
+      hasBackButton={false}
+      media={<ActivityMap camera={camera} topClearance={TOUCH_SIZE.regular + SPACING.md} />}
+      mediaActions={
+        <View style={styles.chips}>
+          {isFocused && <RideStatusChip />}
+          <GpsChip />
+        </View>
+      }
+      footer={
+        <>
+          {!isShort && <BackToStartButton />}
+          <RideControls />
+        </>
+      }
+    >
+      {status === "idle" ? <IdlePanel /> : <RidePanel />}
+      {isShort && <BackToStartButton />}
+      <NotificationsRow />
+    </PanelScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.sm,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { LocationAccessNotice } from "../../components/location/LocationAccessNotice";
+import { RideFigures } from "../../components/recording/RideFigures";
+import { useIsSignalLost } from "../../components/recording/useRideStatus";
+import { Notice, Statistic } from "../../components/ui";
+import { useAppStore } from "../../hooks/useAppStore";
+import { useFix } from "../../hooks/useFix";
+import { useFormatter } from "../../hooks/useFormatter";
+
+function CurrentSpeed(): ReactNode {
+  const { t } = useTranslation();
+  const { formatSpeed } = useFormatter();
+  const { fix, isStale } = useFix();
+  // A parked Android phone has no speed reading.
+  const speedMps = fix && !isStale ? (fix.speedMps ?? 0) : null;
+  return (
+    <Statistic
+      size="display"
+      label={t("recording.speed")}
+      figure={formatSpeed(speedMps)}
+      isStale={isStale}
+      style={styles.speed}
+    />
+  );
+}
+
+export function RidePanel(): ReactNode {
+  const { t } = useTranslation();
+  const isSignalLost = useIsSignalLost();
+  const hasAccess = useAppStore("location", ({ access }) => access === "granted");
+  return (
+    <>
+      <LocationAccessNotice />
+      {isSignalLost && hasAccess && (
+        <Notice
+          title={t("recording.signalLost.title")}
+          message={t("recording.signalLost.message")}
+        />
+      )}
+      <RideFigures>
+        <CurrentSpeed />
+      </RideFigures>
+    </>
+  );
+}
+
+// A minimum width keeps the figure in place as its digits change.
+const styles = StyleSheet.create({ speed: { minWidth: "46%" } });
