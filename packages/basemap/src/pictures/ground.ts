@@ -42,11 +42,14 @@ export function createGroundShader(view: View, roads: readonly Road[]): GroundSh
     const red = sampleGrid(colors.red, grid, point);
     const blue = sampleGrid(colors.blue, grid, point);
     const sourceColor = decodeColor(red, sampleGrid(colors.green, grid, point), blue);
-    // Sand is more saturated than the gravel on which scrub grows.
-    const grayness = blue / Math.max(red, 1);
+    // A photograph already shows its gravel, scrub and roads.
+    const isPhotograph =
+      colors.photographWeights !== null && sampleGrid(colors.photographWeights, grid, point) > 0.5;
+    // In the relief palette, sand is more saturated than the gravel on which scrub grows.
+    const grayness = isPhotograph ? 0 : blue / red;
     const soilColor = mixColors(sourceColor, GRAVEL_COLOR, 0.6 * smoothstep(0.76, 0.85, grayness));
     const scrub = texture.sampleScrub(point, smoothstep(0.64, 0.76, grayness));
-    const roadColor = sampleRoad(point);
+    const roadColor = isPhotograph ? undefined : sampleRoad(point);
     const albedo = roadColor ?? mixColors(soilColor, SCRUB_COLOR, scrub.coverage);
 
     const irradiance = sampleGrid(cascade.irradiance, grid, point) + texture.sampleRipples(point);

@@ -7,6 +7,7 @@ import type { LocalPoint, View } from "./types";
 
 /** Sets the texture's scale: this many wavelengths span the picture at its origin. */
 const WAVELENGTHS_PER_WIDTH = 110;
+const MIN_SCRUB_DENSITY = 0.1;
 const NO_SCRUB: Scrub = { coverage: 0, shadow: 0 };
 
 /** Both values run from 0 to 1. */
@@ -25,6 +26,7 @@ export interface GroundTexture {
 export function createGroundTexture({ camera, sunAzimuthDeg, seed }: View): GroundTexture {
   const sampleNoise = createNoise2D(alea(seed, "ground"));
   const wavelengthM = camera.distanceM / camera.focalRatio / WAVELENGTHS_PER_WIDTH;
+  const scrubRadiusM = 2 * camera.distanceM;
   const toSun = computePointAtBearing(sunAzimuthDeg, 0.35);
 
   return {
@@ -37,10 +39,12 @@ export function createGroundTexture({ camera, sunAzimuthDeg, seed }: View): Grou
       return 0.05 * undulation + 0.11 * ripple * (1 + 0.7 * undulation);
     },
     sampleScrub({ eastM, northM }, density) {
-      if (density === 0) return NO_SCRUB;
+      // Distant scrub is smaller than a pixel, and would only add noise.
+      const visibility = 1 - smoothstep(0, scrubRadiusM ** 2, eastM ** 2 + northM ** 2);
+      if (density * visibility < MIN_SCRUB_DENSITY) return NO_SCRUB;
       const x = eastM / wavelengthM;
       const y = northM / wavelengthM;
-      const threshold = 1.05 - 0.38 * density + 0.2 * sampleNoise(x / 22, y / 22);
+      const threshold = 1.05 - 0.33 * density * visibility + 0.2 * sampleNoise(x / 22, y / 22);
       return {
         coverage: smoothstep(threshold, threshold + 0.12, sampleNoise(x, y)),
         shadow: smoothstep(

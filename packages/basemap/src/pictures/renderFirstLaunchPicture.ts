@@ -1,15 +1,23 @@
+import { writeFile } from "node:fs/promises";
 import type { TerrainReader } from "../terrain/types";
+import { decodeColor } from "./color";
 import { SUNSET } from "./lighting";
 import { renderPicture } from "./renderPicture";
 import type { View } from "./types";
 
-const PICTURE_SIZE = { width: 1200, height: 2400 };
+const FORMAT = { width: 1200, height: 2000, maxByteCount: 240_000 };
+/** The bowls south of Competition Hill, with the Chocolate Mountains behind them. */
 const VIEW: View = {
-  origin: { lat: 32.955, lon: -115.11 },
-  camera: { headingDeg: 160, distanceM: 1200, heightM: 300, focalRatio: 2.2, horizonRatio: 0.4 },
-  lighting: SUNSET,
-  sunAzimuthDeg: 240,
-  verticalExaggeration: 1.5,
+  origin: { lat: 32.975, lon: -115.125 },
+  camera: { headingDeg: 10, distanceM: 1500, heightM: 160, focalRatio: 1.9, horizonRatio: 0.49 },
+  // The deeper sky keeps white text legible.
+  lighting: {
+    ...SUNSET,
+    zenithColor: decodeColor(26, 46, 104),
+    lowerSkyColor: decodeColor(104, 100, 150),
+  },
+  sunAzimuthDeg: 270,
+  verticalExaggeration: 1.6,
   cloudCover: 0,
   hasMarker: false,
   seed: "first-launch",
@@ -19,5 +27,5 @@ export async function renderFirstLaunchPicture(
   terrain: TerrainReader,
   outputPath: string,
 ): Promise<void> {
-  await renderPicture(terrain, VIEW, PICTURE_SIZE).toFile(outputPath);
+  await writeFile(outputPath, await renderPicture(terrain, VIEW, FORMAT));
 }

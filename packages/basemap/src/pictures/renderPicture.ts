@@ -2,10 +2,10 @@ import sharp, { type Sharp } from "sharp";
 import { ROADS } from "@slipface/catalog";
 import type { TerrainReader } from "../terrain/types";
 import { CHANNEL_COUNT, renderView } from "./renderView";
-import type { Camera, ImageSize, View } from "./types";
+import type { Camera, ImageSize, PictureFormat, View } from "./types";
 
 const SUPERSAMPLING_FACTOR = 2;
-const JPEG_QUALITY = 80;
+const JPEG_QUALITIES = [93, 90, 87, 84, 80, 76, 72, 66, 60, 50, 40, 25];
 
 function drawMarker(camera: Camera, { width, height }: ImageSize): Buffer {
   const originRow =
@@ -19,14 +19,26 @@ function drawMarker(camera: Camera, { width, height }: ImageSize): Buffer {
   </svg>`);
 }
 
-/** Returns an antialiased JPEG pipeline for `view`. */
-export function renderPicture(terrain: TerrainReader, view: View, size: ImageSize): Sharp {
-  const width = size.width * SUPERSAMPLING_FACTOR;
-  const height = size.height * SUPERSAMPLING_FACTOR;
+async function encodeJpeg(image: Sharp, maxByteCount: number): Promise<Buffer> {
+  for (const quality of JPEG_QUALITIES) {
+    const jpeg = await image.clone().jpeg({ quality, mozjpeg: true }).toBuffer();
+    if (jpeg.length <= maxByteCount) return jpeg;
+  }
+  throw new Error(`the picture exceeds maxByteCount ${maxByteCount} at the lowest JPEG quality`);
+}
+
+/** Returns an antialiased JPEG of `view`, at the highest quality that fits `format.maxByteCount`. */
+export function renderPicture(
+  terrain: TerrainReader,
+  view: View,
+  format: PictureFormat,
+): Promise<Buffer> {
+  const width = format.width * SUPERSAMPLING_FACTOR;
+  const height = format.height * SUPERSAMPLING_FACTOR;
   const pixels = renderView(terrain, ROADS, view, { width, height });
-  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } })
-    .resize(size)
-    .sharpen({ sigma: 0.7 })
-    .composite(view.hasMarker ? [{ input: drawMarker(view.camera, size) }] : [])
-    .jpeg({ quality: JPEG_QUALITY, mozjpeg: true });
+  const image = sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } })
+    .resize(format.width, format.height)
+    .sharpen({ sigma: 0.7, m1: 0.4, m2: 0.6 })
+    .composite(view.hasMarker ? [{ input: drawMarker(view.camera, format) }] : []);
+  return encodeJpeg(image, format.maxByteCount);
 }

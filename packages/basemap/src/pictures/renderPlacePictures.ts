@@ -1,13 +1,14 @@
-import { mkdir } from "node:fs/promises";
+import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { PLACES, type Place } from "@slipface/catalog";
 import { isInsideBounds, type Bounds } from "@slipface/shared/geo";
 import type { TerrainReader } from "../terrain/types";
 import { composeView } from "./composeView";
 import { renderPicture } from "./renderPicture";
-import type { ImageSize } from "./types";
+import type { PictureFormat } from "./types";
+import { VIEW_OVERRIDES } from "./viewOverrides";
 
-const PLACE_PICTURE_SIZE = { width: 1080, height: 810 };
+const PLACE_PICTURE_FORMAT = { width: 1080, height: 810, maxByteCount: 75_000 };
 
 export type PicturedPlace = Pick<Place, "id" | "lat" | "lon" | "photoAsset" | "photoCredit">;
 
@@ -16,7 +17,7 @@ export interface PlacePictureOptions {
   bounds: Bounds;
   outputDirectory: string;
   places?: readonly PicturedPlace[];
-  size?: ImageSize;
+  format?: PictureFormat;
   onProgress?: (completedCount: number, totalCount: number) => void;
 }
 
@@ -26,7 +27,7 @@ export async function renderPlacePictures({
   bounds,
   outputDirectory,
   places = PLACES,
-  size = PLACE_PICTURE_SIZE,
+  format = PLACE_PICTURE_FORMAT,
   onProgress,
 }: PlacePictureOptions): Promise<string[]> {
   const renderedPlaces = places.filter(
@@ -34,8 +35,9 @@ export async function renderPlacePictures({
   );
   await mkdir(outputDirectory, { recursive: true });
   for (const [index, place] of renderedPlaces.entries()) {
-    const view = composeView(terrain, place, place.id);
-    await renderPicture(terrain, view, size).toFile(path.join(outputDirectory, place.photoAsset));
+    const view = { ...composeView(terrain, place, place.id), ...VIEW_OVERRIDES[place.id] };
+    const jpeg = await renderPicture(terrain, view, format);
+    await writeFile(path.join(outputDirectory, place.photoAsset), jpeg);
     onProgress?.(index + 1, renderedPlaces.length);
   }
   return renderedPlaces.map((place) => place.photoAsset);

@@ -2,7 +2,13 @@ import type { Road } from "@slipface/catalog";
 import { EARTH_RADIUS_M } from "@slipface/shared/geo";
 import { lerp, smoothstep } from "../grid/interpolation";
 import type { TerrainReader } from "../terrain/types";
-import { BLEND_START_RATIO, buildCascades, sampleGrid, type Cascade } from "./cascades";
+import {
+  BLEND_START_RATIO,
+  buildCascades,
+  MAX_DEPTH_M,
+  sampleGrid,
+  type Cascade,
+} from "./cascades";
 import { encodeChannel, mixColors } from "./color";
 import { createGroundShader, type GroundShader } from "./ground";
 import { computePointAtBearing } from "./localGrid";
@@ -79,14 +85,18 @@ function renderColumn(scene: Scene, column: number, pixels: Uint8ClampedArray): 
     };
   }
 
+  function projectRow(heightM: number, depthM: number): number {
+    const curvatureDropM = (depthM * depthM) / (2 * EARTH_RADIUS_M);
+    return (
+      horizonRow + (focalLengthPx * (scene.cameraElevationM - heightM + curvatureDropM)) / depthM
+    );
+  }
+
   let row = size.height - 1;
   let previousRow = Infinity;
   let previousDepthM = 0;
   for (const step of scene.depthSteps) {
-    const curvatureDropM = (step.depthM * step.depthM) / (2 * EARTH_RADIUS_M);
-    const heightM = sampleHeightM(step, computeGroundPoint(step.depthM)) - curvatureDropM;
-    const groundRow =
-      horizonRow + (focalLengthPx * (scene.cameraElevationM - heightM)) / step.depthM;
+    const groundRow = projectRow(sampleHeightM(step, computeGroundPoint(step.depthM)), step.depthM);
     for (; row >= 0 && row >= groundRow; row--) {
       const fraction = (row - groundRow) / (previousRow - groundRow);
       const depthM = lerp(step.depthM, previousDepthM, fraction);
@@ -96,8 +106,9 @@ function renderColumn(scene: Scene, column: number, pixels: Uint8ClampedArray): 
     previousRow = groundRow;
     previousDepthM = step.depthM;
   }
+  const skyBaseRow = projectRow(0, MAX_DEPTH_M);
   for (; row >= 0; row--) {
-    const color = scene.shadeSky(x, Math.max(1 - row / horizonRow, 0));
+    const color = scene.shadeSky(x, Math.max(1 - row / skyBaseRow, 0));
     writePixel(pixels, row * size.width + column, color);
   }
 }

@@ -58,3 +58,7 @@ export interface ImageSize {
   width: number;
   height: number;
 }
+
+export interface PictureFormat extends ImageSize {
+  maxByteCount: number;
+}
