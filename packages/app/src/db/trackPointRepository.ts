@@ -1,23 +1,28 @@
 import type { TrackPoint } from "@slipface/shared/schemas";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { AppDatabase } from "./database";
 import { trackPoints } from "./schema/tracks";
 
-/** Keeps one statement under SQLite's limit of 32,766 parameters. */
-const INSERT_BATCH_SIZE = 500;
+const POINT_PLACEHOLDERS = {
+  trackId: sql.placeholder("trackId"),
+  segmentIndex: sql.placeholder("segmentIndex"),
+  t: sql.placeholder("t"),
+  lat: sql.placeholder("lat"),
+  lon: sql.placeholder("lon"),
+  altM: sql.placeholder("altM"),
+  speedMps: sql.placeholder("speedMps"),
+  accuracyM: sql.placeholder("accuracyM"),
+};
 
 export function appendTrackPoints(
   database: AppDatabase,
   trackId: string,
   points: readonly TrackPoint[],
 ): void {
-  for (let startIndex = 0; startIndex < points.length; startIndex += INSERT_BATCH_SIZE) {
-    const batch = points.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
-    database
-      .insert(trackPoints)
-      .values(batch.map((point) => ({ ...point, trackId })))
-      .run();
-  }
+  if (points.length === 0) return;
+  // Reusing one statement is faster than having Drizzle build the SQL for many rows.
+  const statement = database.insert(trackPoints).values(POINT_PLACEHOLDERS).prepare();
+  for (const point of points) statement.run({ ...point, trackId });
 }
 
 /** Lists the points of a saved track, or of the ride in progress, in recorded order. */

@@ -1,3 +1,4 @@
+import type { LatLon } from "@slipface/shared/geo";
 import type { TrackSource } from "@slipface/shared/schemas";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
@@ -11,6 +12,8 @@ export const tracks = sqliteTable("tracks", {
   movingTimeS: real("moving_time_s"),
   topSpeedMps: real("top_speed_mps"),
   climbM: real("climb_m"),
+  /** The simplified line, stored here so that listing tracks reads no `track_points` row. */
+  outline: text("outline", { mode: "json" }).$type<LatLon[]>().notNull(),
 });
 
 /** `trackId` has no foreign key: a ride in progress has points, and gets its `tracks` row on Save. */

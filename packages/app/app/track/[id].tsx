@@ -1,0 +1,1 @@
+export { TrackDetailScreen as default } from "../../src/screens/trackDetail/TrackDetailScreen";
