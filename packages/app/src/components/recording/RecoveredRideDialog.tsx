@@ -8,7 +8,7 @@ import {
   resumeRecording,
   stopRecording,
 } from "../../services/recording/recordingService";
-import { Dialog } from "../ui";
+import { Dialog, Divider } from "../ui";
 import { DiscardRideDialog } from "./DiscardRideDialog";
 import { RideSummary } from "./RideSummary";
 
@@ -41,6 +41,7 @@ export function RecoveredRideDialog(): ReactNode {
       ]}
       onClose={() => void pauseRecording(services)}
     >
+      <Divider />
       <RideSummary />
     </Dialog>
   );

@@ -1,16 +1,21 @@
+import type { TrackStatistics } from "@slipface/shared/schemas";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
 import { SPACING } from "../../theme/tokens";
 import { Divider, Statistic, StatisticRow } from "../ui";
-import { useRideStatistics } from "./useRideStatistics";
 
-/** The statistics of the ride in progress. `children` sits beside the distance. */
-export function RideFigures({ children }: { children: ReactNode }): ReactNode {
+interface RideFiguresProps {
+  statistics: TrackStatistics;
+  /** Sits beside the distance. */
+  children: ReactNode;
+}
+
+export function RideFigures({ statistics, children }: RideFiguresProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatLength, formatSpeed } = useFormatter();
-  const { distanceM, movingTimeS, topSpeedMps, climbM } = useRideStatistics();
+  const { distanceM, movingTimeS, topSpeedMps, climbM } = statistics;
   return (
     <View style={styles.figures}>
       <StatisticRow>

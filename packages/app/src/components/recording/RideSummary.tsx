@@ -5,17 +5,19 @@ import { useAppStore } from "../../hooks/useAppStore";
 import { TrackOutline } from "../tracks/TrackOutline";
 import { Notice } from "../ui";
 import { RideFigures } from "./RideFigures";
+import { useRideStatistics } from "./useRideStatistics";
 
 const OUTLINE_SIZE = 76;
 
 /** The figures and shape of an ended ride. It repeats a write error, because a modal covers the banner. */
 export function RideSummary(): ReactNode {
   const { t } = useTranslation();
+  const statistics = useRideStatistics();
   const liveLine = useAppStore("recording", (recording) => recording.liveLine);
   const hasWriteError = useAppStore("session", ({ writeError }) => writeError !== null);
   return (
     <>
-      <RideFigures>
+      <RideFigures statistics={statistics}>
         <TrackOutline
           outline={buildLiveLines(liveLine).flatMap(({ positions }) => positions)}
           size={OUTLINE_SIZE}

@@ -1,12 +1,12 @@
 import type { MapLine } from "@slipface/map";
 import { buildLiveLines } from "@slipface/shared/recording";
 import { useMemo } from "react";
-import { useAppStore } from "../../hooks/useAppStore";
+import { useAppStoreWhileFocused } from "../../hooks/useAppStore";
 
 const LINE_STYLES = { ridden: "recording", gap: "gap" } as const;
 
 export function useRecordingLines(): readonly MapLine[] {
-  const liveLine = useAppStore("recording", (recording) => recording.liveLine);
+  const liveLine = useAppStoreWhileFocused("recording", (recording) => recording.liveLine);
   return useMemo(
     () =>
       buildLiveLines(liveLine).map(({ kind, positions }, lineIndex) => ({

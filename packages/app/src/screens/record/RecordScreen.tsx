@@ -5,20 +5,18 @@ import { PanelScreen } from "../../components/layout";
 import { ActivityMap } from "../../components/map/ActivityMap";
 import { useRiderCamera } from "../../components/map/useRiderCamera";
 import { useAppStore } from "../../hooks/useAppStore";
-import { useLayout } from "../../hooks/useLayout";
 import { useWakeLock } from "../../hooks/useWakeLock";
 import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
 import { GpsChip } from "../map/GpsChip";
 import { IdlePanel } from "./IdlePanel";
 import { NotificationsRow } from "./NotificationsRow";
-import { BackToStartButton, RideControls } from "./RideControls";
+import { RideControls } from "./RideControls";
 import { RidePanel } from "./RidePanel";
 import { RideStatusChip } from "./RideStatusChip";
 
 export function RecordScreen(): ReactNode {
   const camera = useRiderCamera();
   const isFocused = useIsFocused();
-  const { isShort } = useLayout();
   const status = useAppStore("recording", (recording) => recording.status);
   useWakeLock(isFocused && status === "recording");
 
@@ -32,15 +30,9 @@ export function RecordScreen(): ReactNode {
           <GpsChip />
         </View>
       }
-      footer={
-        <>
-          {!isShort && <BackToStartButton />}
-          <RideControls />
-        </>
-      }
+      footer={<RideControls />}
     >
       {status === "idle" ? <IdlePanel /> : <RidePanel />}
-      {isShort && <BackToStartButton />}
       <NotificationsRow />
     </PanelScreen>
   );
@@ -51,6 +43,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
+    justifyContent: "flex-end",
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },

@@ -1,3 +1,4 @@
+import { getRecorderStatistics } from "@slipface/shared/recording";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -5,9 +6,10 @@ import { LocationAccessNotice } from "../../components/location/LocationAccessNo
 import { RideFigures } from "../../components/recording/RideFigures";
 import { useIsSignalLost } from "../../components/recording/useRideStatus";
 import { Notice, Statistic } from "../../components/ui";
-import { useAppStore } from "../../hooks/useAppStore";
+import { useAppStore, useAppStoreWhileFocused } from "../../hooks/useAppStore";
 import { useFix } from "../../hooks/useFix";
 import { useFormatter } from "../../hooks/useFormatter";
+import { BackToStartButton } from "./RideControls";
 
 function CurrentSpeed(): ReactNode {
   const { t } = useTranslation();
@@ -26,22 +28,27 @@ function CurrentSpeed(): ReactNode {
   );
 }
 
-export function RidePanel(): ReactNode {
+/** Says why no fixes are being recorded, if none are. */
+function SignalNotice(): ReactNode {
   const { t } = useTranslation();
   const isSignalLost = useIsSignalLost();
   const hasAccess = useAppStore("location", ({ access }) => access === "granted");
+  if (!hasAccess) return <LocationAccessNotice />;
+  if (!isSignalLost) return null;
+  return (
+    <Notice title={t("recording.signalLost.title")} message={t("recording.signalLost.message")} />
+  );
+}
+
+export function RidePanel(): ReactNode {
+  const recorder = useAppStoreWhileFocused("recording", (recording) => recording.recorder);
   return (
     <>
-      <LocationAccessNotice />
-      {isSignalLost && hasAccess && (
-        <Notice
-          title={t("recording.signalLost.title")}
-          message={t("recording.signalLost.message")}
-        />
-      )}
-      <RideFigures>
+      <SignalNotice />
+      <RideFigures statistics={getRecorderStatistics(recorder)}>
         <CurrentSpeed />
       </RideFigures>
+      <BackToStartButton />
     </>
   );
 }

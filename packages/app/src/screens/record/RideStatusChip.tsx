@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.xs,
     minHeight: TOUCH_SIZE.regular,
+    marginRight: "auto",
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
     borderRadius: RADIUS.pill,
