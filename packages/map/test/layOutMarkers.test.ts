@@ -100,6 +100,14 @@ describe("closures", () => {
     expect(label.text.lines).toEqual(["NORTH WILDERNESS", "Closed to vehicles"]);
   });
 
+  test("keeps the name off a rider in the middle of the view", () => {
+    const riderRectangle = createRectangle(getScreenPoint(ORIGIN, POSE), { width: 24, height: 24 });
+
+    const [label] = createLayout({ closures: [buildClosure(surroundingRing)] }).labels;
+
+    expect(areOverlapping(getLabelRectangle(label), riderRectangle)).toBe(false);
+  });
+
   test("keeps the whole name in view when only an edge of the closure is", () => {
     const [label] = createLayout({
       closures: [buildClosure(buildRing(1300, -9000, 20_000, 9000))],

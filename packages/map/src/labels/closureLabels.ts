@@ -27,6 +27,8 @@ const GRID_SPACING = 20;
 const MIN_LABELED_DIAGONAL = 48;
 /** An overview holds many closures, and names only the largest. */
 const MIN_OVERVIEW_LABELED_DIAGONAL = 160;
+/** A label prefers to stay this many points from the middle of the view, where a followed rider is. */
+const FOCUS_CLEARANCE = 100;
 
 export interface ProjectedClosure {
   id: string;
@@ -37,8 +39,8 @@ export interface ProjectedClosure {
 
 /** A screen point inside a closure. */
 interface Candidate extends Point {
-  /** How far a label centered here would extend past the closure's east or west edge, in points. */
-  overhang: number;
+  /** How far a label here would pass the closure's edge or enter FOCUS_CLEARANCE, in points. */
+  penalty: number;
 }
 
 export function projectClosure(closure: ClosureArea, caption: string): ProjectedClosure {
@@ -85,6 +87,7 @@ function findCandidates(closure: ProjectedClosure, space: LabelSpace): Candidate
   const step = GRID_SPACING / computeWorldSize(Math.floor(space.zoom));
   const startY = Math.max(top, closure.envelope.top);
   const endY = Math.min(bottom, closure.envelope.bottom);
+  const focus = { x: (left + right) / 2, y: (top + bottom) / 2 };
   const candidates: Candidate[] = [];
 
   for (const y of sampleInterval(startY, endY, step)) {
@@ -94,7 +97,9 @@ function findCandidates(closure: ProjectedClosure, space: LabelSpace): Candidate
         if (!containsPoint(space.visibleRectangle, point)) continue;
         const edgeDistance = Math.min(x - startX, endX - x) * space.worldSize;
         const overhang = Math.max(0, closure.text.width / 2 - edgeDistance);
-        candidates.push({ x: point.x, y: point.y, overhang });
+        const focusDistance = computePointDistance({ x, y }, focus) * space.worldSize;
+        const penalty = overhang + Math.max(0, FOCUS_CLEARANCE - focusDistance);
+        candidates.push({ x: point.x, y: point.y, penalty });
       }
     }
   }
@@ -108,7 +113,7 @@ function rankCandidates(candidates: Candidate[]): Point[] {
     y: candidates.reduce((sum, { y }) => sum + y, 0) / candidates.length,
   };
   return candidates
-    .map((point) => ({ point, cost: computePointDistance(point, centroid) + 2 * point.overhang }))
+    .map((point) => ({ point, cost: computePointDistance(point, centroid) + 2 * point.penalty }))
     .sort((first, second) => first.cost - second.cost)
     .map(({ point }) => point);
 }
