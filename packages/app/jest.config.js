@@ -5,25 +5,37 @@ const TRANSFORMED_PACKAGES = [
   "@shopify/flash-list",
   "standard-navigation",
   "flatbush|flatqueue|kdbush|supercluster",
-  "htmlparser2|entities|dom(handler|utils|elementtype|-serializer)",
+  "saxen|entities",
   "p-limit|p-retry|is-network-error|quick-lru|yocto-queue",
 ];
 
+const [nodeProject] = require("../../jest.base.cjs").projects;
+
+/** The use cases need no React Native, so their tests run once, on plain Node. */
+const servicesProject = {
+  ...nodeProject,
+  displayName: "services",
+  roots: ["<rootDir>/test/services"],
+  transform: { ...nodeProject.transform, "\\.sql$": "<rootDir>/test/support/transformText.js" },
+};
+
+const platformProjects = ["ios", "android"].map((platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+  testPathIgnorePatterns: ["/test/(native|services)/"],
+  modulePathIgnorePatterns: ["<rootDir>/(ios|android|dist|\\.cache)/"],
+  resolver: "react-native-reanimated/jest/resolver",
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  clearMocks: true,
+}));
+
 module.exports = {
-  projects: ["ios", "android"].map((platform) => ({
-    preset: `jest-expo/${platform}`,
-    displayName: platform,
-    testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
-    testPathIgnorePatterns: ["/test/native/"],
-    modulePathIgnorePatterns: ["<rootDir>/(ios|android|dist|\\.cache)/"],
-    resolver: "react-native-reanimated/jest/resolver",
-    setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
-    transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
-      "/node_modules/@react-native/babel-preset/",
-    ],
-    clearMocks: true,
-  })),
+  projects: [servicesProject, ...platformProjects],
   // The first render in a cold run transforms the whole route tree.
   testTimeout: 180_000,
 };
