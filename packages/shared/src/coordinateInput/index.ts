@@ -1,0 +1,2 @@
+export * from "./parseCoordinateInput";
+export type { CoordinateError } from "./types";

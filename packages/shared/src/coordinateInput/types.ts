@@ -1,0 +1,20 @@
+import type { LatLon } from "../geo";
+
+export type CoordinateError =
+  | { cause: "unexpectedText"; text: string }
+  | {
+      cause:
+        | "empty"
+        | "missingValue"
+        | "unrecognizedFormat"
+        | "ambiguousCommas"
+        | "ambiguousSplit"
+        | "conflictingHemispheres"
+        | "minutesOutOfRange"
+        | "latitudeOutOfRange"
+        | "longitudeOutOfRange"
+        | "linkWithoutPosition";
+    };
+
+/** The angles as written, before any range check, or the reason that they cannot be read. */
+export type RawPosition = (LatLon & { name?: string }) | CoordinateError;
