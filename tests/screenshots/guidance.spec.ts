@@ -1,6 +1,6 @@
 import { defineScreen, defineState } from "../support/defineScreenshots";
 
-const NORTH_OF_WILDERNESS = { lat: 33.08, lon: -115.14 };
+const NORTH_OF_WILDERNESS = { lat: 33.045, lon: -115.115 };
 
 async function openGuidanceToCamp(app, simulator = {}) {
   await app.openApp({ hasSampleData: true, simulator: { headingDeg: 195, ...simulator } });

@@ -1,6 +1,6 @@
 import { computeOffset, type LatLon, type Offset } from "@slipface/shared/geo";
 import { isFixStale, type LocationFix } from "@slipface/shared/location";
-import { useAppStore } from "./useAppStore";
+import { useAppStore, useAppStoreWhileFocused } from "./useAppStore";
 
 export interface CurrentFix {
   fix: LocationFix | null;
@@ -9,10 +9,10 @@ export interface CurrentFix {
   isStale: boolean;
 }
 
-/** Re-renders on every fix, so call it in the smallest component that needs it. */
+/** Re-renders on every fix while the screen is focused, so call it in the smallest component that needs it. */
 export function useFix(): CurrentFix {
-  const fix = useAppStore("location", (location) => location.fix);
-  const staleAgeMs = useAppStore("session", ({ nowMs }) =>
+  const fix = useAppStoreWhileFocused("location", (location) => location.fix);
+  const staleAgeMs = useAppStoreWhileFocused("session", ({ nowMs }) =>
     fix && isFixStale(fix, nowMs) ? nowMs - fix.t : null,
   );
   return { fix, staleAgeMs, isStale: staleAgeMs !== null };

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   formatBearing,
   formatDistance,
+  formatDuration,
   formatLength,
   formatSpeed,
   formatTemperature,
@@ -11,6 +12,7 @@ import {
   joinQuantity,
   MINUTE_MS,
   SECOND_MS,
+  splitDuration,
   type Quantity,
 } from "@slipface/shared/units";
 import type { TFunction } from "i18next";
@@ -30,6 +32,7 @@ export interface Formatter {
   formatSpeed: (speedMps: number | null | undefined) => Figure;
   formatTemperature: (temperatureF: number | null | undefined) => Figure;
   formatBearing: (bearingDeg: number | null | undefined) => Figure;
+  formatDuration: (durationS: number | null | undefined) => Figure;
   /** Formats a distance with its compass point: "1.3 mi SW". */
   formatOffset: (offset: Offset | null) => Figure;
   /** Spells out a compass point: "southwest". */
@@ -81,6 +84,17 @@ export function createFormatter(t: TFunction, units: UnitSystem): Formatter {
         text: formatBearing(bearingDeg),
         spoken: t("units.spokenBearing", { degrees, direction: formatDirection(bearingDeg) }),
       };
+    },
+    formatDuration(durationS) {
+      if (typeof durationS !== "number") return describeMissing();
+      const text = formatDuration(durationS);
+      const counts = splitDuration(durationS);
+      const spokenUnits =
+        counts.hours > 0 ? (["hours", "minutes"] as const) : (["minutes", "seconds"] as const);
+      const spoken = spokenUnits
+        .map((unit) => t(`units.duration.${unit}`, { count: counts[unit] }))
+        .join(" ");
+      return { value: text, unit: "", text, spoken };
     },
     formatOffset(offset) {
       if (!offset) return describeMissing();

@@ -4,6 +4,7 @@ import { useGuidanceLines } from "../guidance/useGuidanceLines";
 import { useRecordingLines } from "../recording/useRecordingLines";
 import { DuneMap, type DuneMapProps } from "./DuneMap";
 import { useMapPins } from "./useMapPins";
+import { useRiderCamera } from "./useRiderCamera";
 
 /** A DuneMap with every pin, and the lines of whatever is running: following, recording and guidance. */
 export function ActivityMap(mapProps: Omit<DuneMapProps, "pins" | "lines">): ReactNode {
@@ -16,4 +17,9 @@ export function ActivityMap(mapProps: Omit<DuneMapProps, "pins" | "lines">): Rea
     [recordingLines, followLines, guidanceLines],
   );
   return <DuneMap {...mapProps} pins={pins} lines={lines} />;
+}
+
+/** An ActivityMap that follows the rider, for a screen that does not move the camera itself. */
+export function RiderCenteredMap(): ReactNode {
+  return <ActivityMap camera={useRiderCamera()} />;
 }

@@ -34,6 +34,8 @@ export interface DuneMapProps {
   /** The heights that the screen's own controls cover, beyond the safe area. */
   topClearance?: number;
   bottomClearance?: number;
+  /** Shown above the scale bar. */
+  legendButton?: ReactNode;
   onLongPress?: (position: LatLon) => void;
 }
 
@@ -48,6 +50,7 @@ export function DuneMap({
   lines = NO_LINES,
   topClearance = 0,
   bottomClearance = 0,
+  legendButton,
   onLongPress,
 }: DuneMapProps): ReactNode {
   const { mapRef, initialTarget, mode, setMode, moveCamera } = camera;
@@ -101,7 +104,10 @@ export function DuneMap({
           { bottom: padding.bottom, left: padding.left, right: padding.right },
         ]}
       >
-        {metersPerPoint !== null && <ScaleBar metersPerPoint={metersPerPoint} />}
+        <View style={styles.legend}>
+          {legendButton}
+          {metersPerPoint !== null && <ScaleBar metersPerPoint={metersPerPoint} />}
+        </View>
         <CameraButtons
           cameraMode={mode}
           isHorizontal={height - padding.top - padding.bottom < MIN_COLUMN_HEIGHT}
@@ -115,6 +121,7 @@ export function DuneMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
+  legend: { alignItems: "flex-start", gap: SPACING.sm, pointerEvents: "box-none" },
   controls: {
     position: "absolute",
     flexDirection: "row",

@@ -1,9 +1,11 @@
 import { useEffect, useRef, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import FlashMessage, { type MessageOptions } from "react-native-flash-message";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useServices } from "../../hooks/useServices";
+import { useSlideIn } from "../../hooks/useSlideIn";
 import { OverlayFontScale, useTheme } from "../../providers/ThemeProvider";
 import { clearPendingToast } from "../../services/toasts";
 import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_SIZE } from "../../theme/tokens";
@@ -19,14 +21,15 @@ function ToastView({
 }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const slideIn = useSlideIn(-80);
   return (
     <View style={[styles.frame, { paddingTop: insets.top + SPACING.sm }]}>
-      <View style={[styles.toast, { backgroundColor: colors.text }]}>
+      <Animated.View style={[styles.toast, { backgroundColor: colors.text }, slideIn]}>
         <Text variant="bodyStrong" color="page" style={styles.message}>
           {message.message}
         </Text>
         {message.renderCustomContent?.(message)}
-      </View>
+      </Animated.View>
     </View>
   );
 }
@@ -63,6 +66,7 @@ export function ToastHost(): ReactNode {
       <FlashMessage
         ref={flashMessageRef}
         position="top"
+        animated={false}
         canRegisterAsDefault={false}
         MessageComponent={ToastView}
       />

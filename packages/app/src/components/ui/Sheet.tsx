@@ -1,22 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useSlideIn } from "../../hooks/useSlideIn";
 import { useTheme } from "../../providers/ThemeProvider";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { IconButton } from "./IconButton";
 import { ModalFrame } from "./ModalFrame";
 import { Text } from "./Text";
-
-const SLIDE_IN: CSSAnimationProperties = {
-  animationName: {
-    from: { transform: [{ translateY: 160 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: 180,
-  animationTimingFunction: "ease-out",
-};
 
 interface SheetProps {
   title: string;
@@ -29,13 +21,11 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const slideIn = useSlideIn(160);
   return (
     <ModalFrame onClose={onClose} style={styles.frame}>
       <SafeAreaView edges={["top"]} style={styles.bounds}>
-        <Animated.View
-          style={[styles.sheet, { backgroundColor: colors.card }, !isMotionReduced && SLIDE_IN]}
-        >
+        <Animated.View style={[styles.sheet, { backgroundColor: colors.card }, slideIn]}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}

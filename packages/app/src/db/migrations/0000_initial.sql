@@ -32,7 +32,8 @@ CREATE TABLE `tracks` (
 	`distance_m` real NOT NULL,
 	`moving_time_s` real,
 	`top_speed_mps` real,
-	`climb_m` real
+	`climb_m` real,
+	`outline` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `waypoints` (

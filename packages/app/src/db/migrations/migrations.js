@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 03ac10a9481dfafe500544f1d555317b59dc17ee  -
+  // a7382f04f7efb6df8b896702461dd816f5198d0a  -

@@ -4,6 +4,12 @@ export const common = {
   cancel: "Cancel",
   close: "Close",
   delete: "Delete",
+  discard: {
+    title: "Discard your changes?",
+    message: "What you entered has not been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
   done: "Done",
   edit: "Edit",
   go: "Go",

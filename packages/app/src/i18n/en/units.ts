@@ -20,6 +20,14 @@ export const units = {
     W: "west",
     NW: "northwest",
   },
+  duration: {
+    hours_one: "1 hour",
+    hours_other: "{{count}} hours",
+    minutes_one: "1 minute",
+    minutes_other: "{{count}} minutes",
+    seconds_one: "1 second",
+    seconds_other: "{{count}} seconds",
+  },
   age: {
     now: "just now",
     seconds: "{{value}} s ago",

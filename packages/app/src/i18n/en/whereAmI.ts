@@ -1,1 +1,20 @@
-export const whereAmI = {} as const;
+export const whereAmI = {
+  title: "Where am I?",
+  decimalDegrees: "Decimal degrees",
+  degreesMinutes: "Degrees and minutes",
+  spokenLatitude: "Latitude {{value}}",
+  spokenLongitude: "Longitude {{value}}",
+  accuracy: "Accuracy",
+  altitude: "Altitude",
+  updated: "Updated",
+  relativePosition: "{{offset}} of {{name}}",
+  atPlace: "At {{name}}",
+  staleMessage: "You may have moved since. Say so when you read these out.",
+  rangerStation: "Nearest ranger station",
+  relocated: "Working from {{name}}",
+  copy: "Copy",
+  copied: "Position copied",
+  shareName: "My position at {{time}}",
+  call: "Call 911",
+  waitingMessage: "Find a clear view of the sky. GPS works without signal, but can take a minute.",
+} as const;

@@ -8,8 +8,8 @@ import { MarkCampButton } from "../../components/camp/MarkCampButton";
 import { GoButton } from "../../components/guidance/GoButton";
 import { PanelScreen, Screen } from "../../components/layout";
 import { OffsetCard } from "../../components/location/OffsetCard";
-import { ActivityMap } from "../../components/map/ActivityMap";
-import { RIDING_ZOOM, useMapCamera } from "../../components/map/useMapCamera";
+import { CAMP_PIN } from "../../components/map/mapPins";
+import { SpotMap } from "../../components/map/SpotMap";
 import { ShareButton } from "../../components/sharing/ShareButton";
 import {
   Button,
@@ -63,10 +63,9 @@ function EarlierCamps({ currentCamp }: { currentCamp: Camp }): ReactNode {
 
 function CampDetail({ camp }: { camp: Camp }): ReactNode {
   const { t } = useTranslation();
-  const camera = useMapCamera({ center: camp, zoom: RIDING_ZOOM });
   return (
     <PanelScreen
-      media={<ActivityMap camera={camera} />}
+      media={<SpotMap {...CAMP_PIN} position={camp} label={t("camp.title")} />}
       footer={
         <ButtonRow>
           <GoButton target={{ type: "camp" }} position={camp} />
@@ -94,8 +93,7 @@ function CampDetail({ camp }: { camp: Camp }): ReactNode {
 export function CampScreen(): ReactNode {
   const { t } = useTranslation();
   const camp = useAppStore("camp", (state) => state.camp);
-  // The key recenters the map when an earlier camp is restored.
-  if (camp) return <CampDetail key={camp.markedAt} camp={camp} />;
+  if (camp) return <CampDetail camp={camp} />;
   return (
     <Screen title={t("camp.title")}>
       <EmptyState icon="flag-outline" title={t("camp.emptyTitle")} message={t("camp.emptyMessage")}>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/ui";
+import { DisclaimerPoints } from "../../components/DisclaimerPoints";
+import { Button, IconParagraph } from "../../components/ui";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useServices } from "../../hooks/useServices";
 import {
@@ -18,8 +19,13 @@ export function FirstLaunchGate({ children }: { children: ReactNode }): ReactNod
   const services = useServices();
   const hasAccess = useAppStore("location", ({ access }) => access === "granted");
   const isAccepted = useAppStore("settings", (settings) => settings.disclaimerAccepted);
-  const [locationStep, setLocationStep] = useState<LocationStep>(isAccepted ? "done" : "rationale");
-  if (isAccepted && hasAccess && locationStep !== "done") setLocationStep("done");
+  const [locationStep, setLocationStep] = useState<LocationStep>("done");
+  if (hasAccess && locationStep !== "done") setLocationStep("done");
+
+  function acceptDisclaimer(): void {
+    setLocationStep("rationale");
+    updateSettings(services, { disclaimerAccepted: true });
+  }
 
   async function requestLocation(): Promise<void> {
     setLocationStep((await requestLocationAccess(services)) === "granted" ? "done" : "refused");
@@ -30,47 +36,41 @@ export function FirstLaunchGate({ children }: { children: ReactNode }): ReactNod
       return (
         <FirstLaunchStep
           title={t("firstLaunch.disclaimerTitle")}
-          points={[
-            { icon: "map-outline", text: t("firstLaunch.reference") },
-            { icon: "sign-caution", text: t("firstLaunch.signs") },
-            { icon: "eye-outline", text: t("firstLaunch.terrain") },
-          ]}
-          footnote={t("firstLaunch.affiliation")}
+          buttons={<Button label={t("firstLaunch.accept")} onPress={acceptDisclaimer} />}
         >
-          <Button
-            label={t("firstLaunch.accept")}
-            onPress={() => updateSettings(services, { disclaimerAccepted: true })}
-          />
+          <DisclaimerPoints />
         </FirstLaunchStep>
       );
     case "rationale":
       return (
         <FirstLaunchStep
           title={t("firstLaunch.locationTitle")}
-          points={[
-            { icon: "flag-outline", text: t("firstLaunch.locationCamp") },
-            { icon: "cancel", text: t("firstLaunch.locationClosures") },
-            { icon: "lock-outline", text: t("firstLaunch.locationPrivacy") },
-          ]}
+          buttons={
+            <Button label={t("firstLaunch.continue")} onPress={() => void requestLocation()} />
+          }
         >
-          <Button label={t("firstLaunch.continue")} onPress={() => void requestLocation()} />
+          <IconParagraph icon="flag-outline" text={t("firstLaunch.locationCamp")} />
+          <IconParagraph icon="cancel" text={t("firstLaunch.locationClosures")} />
+          <IconParagraph icon="lock-outline" text={t("firstLaunch.locationPrivacy")} />
         </FirstLaunchStep>
       );
     case "refused":
       return (
         <FirstLaunchStep
           title={t("firstLaunch.refusedTitle")}
-          points={[
-            { icon: "map-check-outline", text: t("firstLaunch.refusedWorks") },
-            { icon: "crosshairs-off", text: t("firstLaunch.refusedNeeds") },
-          ]}
+          buttons={
+            <>
+              <Button label={t("common.openMap")} onPress={() => setLocationStep("done")} />
+              <Button
+                variant="secondary"
+                label={t("common.openSettings")}
+                onPress={() => void resolveLocationAccess(services)}
+              />
+            </>
+          }
         >
-          <Button label={t("common.openMap")} onPress={() => setStep("done")} />
-          <Button
-            variant="secondary"
-            label={t("common.openSettings")}
-            onPress={() => void resolveLocationAccess(services)}
-          />
+          <IconParagraph icon="map-check-outline" text={t("firstLaunch.refusedWorks")} />
+          <IconParagraph icon="crosshairs-off" text={t("firstLaunch.refusedNeeds")} />
         </FirstLaunchStep>
       );
     case "done":

@@ -3,75 +3,46 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 import dunePicture from "../../../assets/first-launch.jpg";
 import appMark from "../../../assets/splash-icon.png";
-import { PanelScreen } from "../../components/layout";
-import { Icon, Text, type IconName } from "../../components/ui";
-import { ThemeProvider, useTheme } from "../../providers/ThemeProvider";
-import { RADIUS, SPACING } from "../../theme/tokens";
-
-interface FirstLaunchStepProps {
-  title: string;
-  points: { icon: IconName; text: string }[];
-  footnote?: string;
-  /** The step's buttons. */
-  children: ReactNode;
-}
+import { PanelScreen, TopOverlay } from "../../components/layout";
+import { Text } from "../../components/ui";
+import { ThemeProvider } from "../../providers/ThemeProvider";
+import { SPACING } from "../../theme/tokens";
 
 function BrandPicture(): ReactNode {
   const { t } = useTranslation();
   return (
-    // The picture is the same in both themes, and so is the text on it.
+    // The picture's sky is dark in both themes.
     <ThemeProvider isDark fontScale={1}>
       <StatusBar style="light" />
-      <Image
-        source={dunePicture}
-        alt=""
-        contentFit="cover"
-        contentPosition="top"
-        style={StyleSheet.absoluteFill}
-      />
-      <SafeAreaView edges={["top"]} style={styles.brand}>
+      <Image source={dunePicture} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <TopOverlay style={styles.brand}>
         <Image source={appMark} alt="" style={styles.mark} />
         <View style={styles.brandText}>
-          <Text variant="title" style={styles.legible}>
-            {t("common.appName")}
-          </Text>
-          <Text variant="captionStrong" style={styles.legible}>
-            {t("firstLaunch.tagline")}
-          </Text>
+          <Text variant="title">{t("common.appName")}</Text>
+          <Text variant="captionStrong">{t("firstLaunch.tagline")}</Text>
         </View>
-      </SafeAreaView>
+      </TopOverlay>
     </ThemeProvider>
   );
 }
 
 export function FirstLaunchStep({
   title,
-  points,
-  footnote,
+  buttons,
   children,
-}: FirstLaunchStepProps): ReactNode {
-  const { colors } = useTheme();
+}: {
+  title: string;
+  buttons: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   return (
-    <PanelScreen hasBackButton={false} media={<BrandPicture />} footer={children}>
+    <PanelScreen hasBackButton={false} media={<BrandPicture />} footer={buttons}>
       <Text role="heading" variant="title">
         {title}
       </Text>
-      {points.map(({ icon, text }) => (
-        <View key={icon} style={styles.point}>
-          <View style={[styles.pointIcon, { backgroundColor: colors.primaryTint }]}>
-            <Icon name={icon} color="onPrimaryTint" />
-          </View>
-          <Text style={styles.pointText}>{text}</Text>
-        </View>
-      ))}
-      {footnote !== undefined && (
-        <Text variant="caption" color="mutedText">
-          {footnote}
-        </Text>
-      )}
+      {children}
     </PanelScreen>
   );
 }
@@ -80,8 +51,4 @@ const styles = StyleSheet.create({
   brand: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.lg },
   brandText: { flex: 1 },
   mark: { width: 60, height: 60 },
-  legible: { color: "#ffffff" },
-  point: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  pointIcon: { padding: SPACING.sm, borderRadius: RADIUS.small },
-  pointText: { flex: 1 },
 });

@@ -6,8 +6,7 @@ import { CrossingNotices } from "../../components/guidance/CrossingNotices";
 import { Screen, ScreenFooter } from "../../components/layout";
 import { SidePane } from "../../components/layout/SidePane";
 import { LocationAccessNotice } from "../../components/location/LocationAccessNotice";
-import { ActivityMap } from "../../components/map/ActivityMap";
-import { useRiderCamera } from "../../components/map/useRiderCamera";
+import { RiderCenteredMap } from "../../components/map/ActivityMap";
 import { Button, ButtonRow, EmptyState, Text } from "../../components/ui";
 import { useDestination, useHasArrived } from "../../hooks/useDestination";
 import { useLayout } from "../../hooks/useLayout";
@@ -17,10 +16,6 @@ import { OverlayFontScale, useTheme } from "../../providers/ThemeProvider";
 import { stopGuidance } from "../../services/guidance/guidanceService";
 import { SPACING } from "../../theme/tokens";
 import { GuidanceReadout } from "./GuidanceReadout";
-
-function GuidanceMap(): ReactNode {
-  return <ActivityMap camera={useRiderCamera()} />;
-}
 
 function GuidanceButtons(): ReactNode {
   const { t } = useTranslation();
@@ -106,7 +101,7 @@ export function GuidanceScreen(): ReactNode {
       </View>
       {isWide && (
         <SidePane>
-          <GuidanceMap />
+          <RiderCenteredMap />
         </SidePane>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { LocationAccessDialog } from "../../components/location/LocationAccessDialog";
 import { PositionRequestDialog } from "../../components/location/PositionRequestDialog";
 import { RecordingDialogs } from "../../components/recording/RecordingDialogs";
@@ -34,7 +34,7 @@ export function RootLayout(): ReactNode {
   usePendingRoute();
 
   return (
-    <View style={[styles.root, { backgroundColor: colors.page }]}>
+    <SafeAreaProvider style={{ backgroundColor: colors.page }}>
       <StatusBanners>
         <Stack
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
@@ -44,8 +44,6 @@ export function RootLayout(): ReactNode {
       <LocationAccessDialog />
       <PositionRequestDialog />
       <RecordingDialogs />
-    </View>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

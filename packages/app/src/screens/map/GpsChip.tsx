@@ -26,7 +26,7 @@ export function GpsChip(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, marginLeft: "auto", borderRadius: RADIUS.pill },
+  card: { flexShrink: 1, borderRadius: RADIUS.pill },
   chip: {
     flexDirection: "row",
     alignItems: "center",

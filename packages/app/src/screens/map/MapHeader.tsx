@@ -17,18 +17,29 @@ import { GpsChip } from "./GpsChip";
 import { OutsideAreaNotice } from "./OutsideAreaNotice";
 
 interface MapHeaderProps {
-  onOpenLegend: () => void;
   /** Reports how much of the map's height the header covers from edge to edge. */
   onClearanceChange: (clearance: number) => void;
 }
 
 /** Everything that floats over the top of the map: the guidance bar, notices, chips and buttons. */
-export function MapHeader({ onOpenLegend, onClearanceChange }: MapHeaderProps): ReactNode {
+export function MapHeader({ onClearanceChange }: MapHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isWide, panelWidth } = useLayout();
   const destination = useDestination();
   const targetType = useAppStore("guidance", ({ target }) => target?.type);
   const camp = useAppStore("camp", (state) => state.camp);
+
+  const trailingControls = (
+    <View style={styles.trailingControls}>
+      <GpsChip />
+      <IconButton
+        icon="cog-outline"
+        variant="floating"
+        label={t("settings.title")}
+        onPress={() => router.navigate("/settings")}
+      />
+    </View>
+  );
 
   return (
     <TopOverlay style={isWide && styles.wideOverlay}>
@@ -43,24 +54,10 @@ export function MapHeader({ onOpenLegend, onClearanceChange }: MapHeaderProps): 
         <OutsideAreaNotice style={styles.notice} />
         <View style={styles.chips}>
           {camp && targetType !== "camp" && <CampChip camp={camp} />}
-          {!isWide && <GpsChip />}
+          {!isWide && trailingControls}
         </View>
       </View>
-      <View style={[styles.buttons, isWide && styles.chips]}>
-        {isWide && <GpsChip />}
-        <IconButton
-          icon="cog-outline"
-          variant="floating"
-          label={t("map.settings")}
-          onPress={() => router.navigate("/settings")}
-        />
-        <IconButton
-          icon="information-variant"
-          variant="floating"
-          label={t("map.legend.title")}
-          onPress={onOpenLegend}
-        />
-      </View>
+      {isWide && trailingControls}
     </TopOverlay>
   );
 }
@@ -69,6 +66,12 @@ const styles = StyleSheet.create({
   wideOverlay: { flexDirection: "row", alignItems: "flex-start" },
   bars: { flexShrink: 1, gap: SPACING.sm, pointerEvents: "box-none" },
   notice: { paddingVertical: SPACING.sm, boxShadow: FLOATING_SHADOW },
-  chips: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, pointerEvents: "box-none" },
-  buttons: { flexDirection: "row", gap: SPACING.sm, marginLeft: "auto" },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.xs,
+    pointerEvents: "box-none",
+  },
+  trailingControls: { flexDirection: "row", gap: SPACING.sm, marginLeft: "auto" },
 });

@@ -2,13 +2,14 @@ import type { LatLon } from "@slipface/shared/geo";
 import { latLonSchema } from "@slipface/shared/schemas";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MarkCampButton } from "../../components/camp/MarkCampButton";
 import { ActivityMap } from "../../components/map/ActivityMap";
 import { RIDING_ZOOM, type MapCameraControl } from "../../components/map/useMapCamera";
 import { useRiderCamera } from "../../components/map/useRiderCamera";
-import { ButtonRow } from "../../components/ui";
+import { ButtonRow, IconButton } from "../../components/ui";
 import { DropWaypointButton } from "../../components/waypoints/DropWaypointButton";
 import { NewWaypointSheet } from "../../components/waypoints/NewWaypointSheet";
 import { useLayout } from "../../hooks/useLayout";
@@ -31,6 +32,7 @@ function useCenterParameters(camera: MapCameraControl): void {
 }
 
 export function MapScreen(): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isWide, panelWidth } = useLayout();
   const camera = useRiderCamera();
@@ -47,11 +49,16 @@ export function MapScreen(): ReactNode {
         topClearance={headerClearance}
         bottomClearance={actionsHeight}
         onLongPress={setNewWaypointPosition}
+        legendButton={
+          <IconButton
+            icon="map-legend"
+            variant="floating"
+            label={t("map.legend.title")}
+            onPress={() => setIsLegendOpen(true)}
+          />
+        }
       />
-      <MapHeader
-        onOpenLegend={() => setIsLegendOpen(true)}
-        onClearanceChange={setHeaderClearance}
-      />
+      <MapHeader onClearanceChange={setHeaderClearance} />
       <View
         style={[
           styles.actions,

@@ -34,12 +34,16 @@ function changeTarget(services: Services, target: GuidanceTarget | null): Promis
   });
 }
 
-/** Starts guidance to `target`, replacing any other. Returns false without location access. */
+/**
+ * Starts guidance to `target`, replacing any other.
+ * Returns false without location access, or for a track too short to follow.
+ */
 export async function startGuidance(services: Services, target: GuidanceTarget): Promise<boolean> {
   if (!(await ensureLocationAccess(services))) return false;
   await ensureNotificationPermission(services);
   await changeTarget(services, target);
   const isTaskRunning = await syncLocationMode(services);
+  if (services.stores.guidance.getState().target === null) return false;
   if (!isTaskRunning) showToast(services, { message: services.t("guidance.foregroundOnly") });
   return true;
 }

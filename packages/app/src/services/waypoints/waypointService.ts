@@ -52,12 +52,12 @@ export function updateWaypoint(
   return true;
 }
 
-export async function deleteWaypoint(services: Services, waypointId: string): Promise<boolean> {
+export function deleteWaypoint(services: Services, waypointId: string): boolean {
   if (!commitChanges(services, (transaction) => deleteWaypointRow(transaction, waypointId)))
     return false;
   services.stores.waypoints.setState(({ waypoints }) => ({
     waypoints: waypoints.filter(({ id }) => id !== waypointId),
   }));
-  await stopGuidanceTo(services, waypointId);
+  void stopGuidanceTo(services, waypointId);
   return true;
 }

@@ -1,0 +1,1 @@
+export { EnterCoordinatesScreen as default } from "../src/screens/waypoints/EnterCoordinatesScreen";

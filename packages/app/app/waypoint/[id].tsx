@@ -1,0 +1,1 @@
+export { WaypointDetailScreen as default } from "../../src/screens/waypoints/WaypointDetailScreen";

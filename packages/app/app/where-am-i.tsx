@@ -1,0 +1,1 @@
+export { WhereAmIScreen as default } from "../src/screens/whereAmI/WhereAmIScreen";

@@ -1,0 +1,29 @@
+import {
+  findActiveRelocation,
+  findNearestRangerStation,
+  findPlace,
+  getPlacePosition,
+} from "@slipface/catalog";
+import type { LocationFix } from "@slipface/shared/location";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { DistanceLabel } from "../../components/location/DistanceLabel";
+import { ListRow, Section } from "../../components/ui";
+
+export function NearestRangerStation({ fix }: { fix: LocationFix }): ReactNode {
+  const { t } = useTranslation();
+  const station = findNearestRangerStation(fix, fix.t);
+  const relocation = findActiveRelocation(station, fix.t);
+  const temporarySite = relocation && findPlace(relocation.placeId);
+  return (
+    <Section title={t("whereAmI.rangerStation")}>
+      <ListRow
+        title={station.name}
+        subtitle={temporarySite && t("whereAmI.relocated", { name: temporarySite.name })}
+        trailing={<DistanceLabel position={getPlacePosition(station, fix.t)} />}
+        onPress={() => router.navigate(`/place/${station.id}`)}
+      />
+    </Section>
+  );
+}
