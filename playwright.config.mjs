@@ -28,7 +28,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, plain software drawing is much cheaper than Chromium's emulated one.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ["--disable-gpu", "--disable-software-rasterizer"],
+    },
   },
   webServer: {
     command: `npm run start -w dev -- --port ${PORT}`,

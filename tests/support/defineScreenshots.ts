@@ -22,7 +22,7 @@ const SETTLE_DELAY_MS = 1200;
 function defineCaptures(variants, name, arrangeState) {
   for (const [variantName, { insets, ...options }] of Object.entries(variants)) {
     test.describe(() => {
-      test.use({ deviceScaleFactor: 2, ...options });
+      test.use({ deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2), ...options });
       test(`${variantName}/${name}`, async ({ app, page }) => {
         const session = await page.context().newCDPSession(page);
         await session.send("Emulation.setSafeAreaInsetsOverride", { insets });

@@ -10,6 +10,7 @@ import type { Simulator } from "../simulator/createSimulator";
 import { loadSampleData } from "../simulator/loadSampleData";
 import { POSITION_PRESETS } from "../simulator/presets";
 import { startRideToDestination, startSampleRide } from "../simulator/rideActions";
+import { rideTrackFile } from "../simulator/rideTrackFile";
 import type { SimulatorState } from "../simulator/simulatorStore";
 import { ControlGroup, type Control } from "./ControlGroup";
 
@@ -63,6 +64,7 @@ export function SimulatorPanel({
         title="Ride"
         controls={[
           { label: "Sample ride", onPress: () => startSampleRide(simulator) },
+          { label: "GPX file", onPress: () => void rideTrackFile(simulator, services) },
           {
             label: "To the destination",
             onPress: () => startRideToDestination(simulator, services),

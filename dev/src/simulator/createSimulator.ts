@@ -67,6 +67,8 @@ export function createSimulator(): Simulator {
   }
 
   setInterval(() => {
+    // A write before hydration would replace the stored state with the defaults.
+    if (!store.persist.hasHydrated()) return;
     const fixCount = rideStates ? store.getState().rideRate : 1;
     void emitFixes(fixCount, fixCount - 1);
   }, SECOND_MS);

@@ -26,7 +26,7 @@ export function createStandIns(simulator: Simulator, config: AppConfig): Devices
     location,
     compass: createCompassStandIn(store),
     createUuid: randomUUID,
-    files: createFileStandIn(simulator),
+    files: createFileStandIn(),
     permissions: createPermissionStandIn(simulator),
     weather: createWeatherStandIns(simulator, config.apiBaseUrl),
     alertNotifier: {

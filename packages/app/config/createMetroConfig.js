@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const path = require("node:path");
 const serveStatic = require("serve-static");
 const { findTilesDirectory } = require("./findTilesDirectory");
 
@@ -12,6 +13,8 @@ const TILES_PATH = "/tiles";
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   const serveTiles = serveStatic(findTilesDirectory(), { fallthrough: false });
+  // Outside these directories Metro reads files on demand, and does not notice new ones.
+  config.watchFolders = [path.join(__dirname, "../..")];
   config.resolver.sourceExts.push("sql");
   config.server.enhanceMiddleware = (serveBundles) => (request, response, next) => {
     if (!request.url.startsWith(`${TILES_PATH}/`)) return serveBundles(request, response, next);
