@@ -21,7 +21,3 @@ export const ROADS: readonly Road[] = roadRecords.map((record) => ({
 export const HAZARD_LINES: readonly HazardLine[] = ROADS.filter((road) =>
   HAZARD_ROAD_IDS.includes(road.id),
 );
-
-export function findClosure(id: string): ClosureArea | undefined {
-  return CLOSURES.find((closure) => closure.id === id);
-}

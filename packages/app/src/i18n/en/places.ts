@@ -33,8 +33,6 @@ export const places = {
   photoCredit: "Photo: {{credit}}",
   photoOf: "Photo of {{name}}",
   caution: "Before you go",
-  insideClosure: "Inside a closed area",
-  insideClosureMessage: "{{name}} is closed to vehicles.",
   relocated: "Temporarily moved",
   nearby: "Near this place",
   sameSpot: "Same spot",

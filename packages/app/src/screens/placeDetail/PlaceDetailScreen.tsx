@@ -6,6 +6,8 @@ import { useTranslation } from "react-i18next";
 import { GoButton } from "../../components/guidance/GoButton";
 import { PanelScreen, Screen } from "../../components/layout";
 import { OffsetCard } from "../../components/location/OffsetCard";
+import { CATEGORY_PINS, ESSENTIAL_PIN } from "../../components/map/mapPins";
+import { SpotMap } from "../../components/map/SpotMap";
 import { usePlacePosition } from "../../components/places/usePlacePosition";
 import { ShareButton } from "../../components/sharing/ShareButton";
 import { Button, ButtonRow, EmptyState, Statistic, Text } from "../../components/ui";
@@ -14,7 +16,6 @@ import { useLayout } from "../../hooks/useLayout";
 import { navigateFromRoot, navigateToMap } from "../../navigation/navigate";
 import { NearbyPlaces } from "./NearbyPlaces";
 import { PlaceHeading } from "./PlaceHeading";
-import { PlaceMap } from "./PlaceMap";
 import { PlaceNotices } from "./PlaceNotices";
 import { PlacePicture } from "./PlacePicture";
 import { PlaceSources } from "./PlaceSources";
@@ -26,9 +27,16 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
   const formatText = usePlaceText();
   const { isWide } = useLayout();
   const position = usePlacePosition(place);
+  const pinAppearance = place.essential ? ESSENTIAL_PIN : CATEGORY_PINS[place.category];
   return (
     <PanelScreen
-      media={isWide ? <PlaceMap place={place} /> : <PlacePicture place={place} variant="header" />}
+      media={
+        isWide ? (
+          <SpotMap position={position} label={place.name} {...pinAppearance} />
+        ) : (
+          <PlacePicture place={place} variant="header" />
+        )
+      }
       mediaActions={
         <Button
           isFloating

@@ -1,6 +1,8 @@
-import { findActiveRelocation, findClosure, type Place } from "@slipface/catalog";
+import { findActiveRelocation, type Place } from "@slipface/catalog";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PositionNotices } from "../../components/location/PositionNotices";
+import { usePlacePosition } from "../../components/places/usePlacePosition";
 import { Notice } from "../../components/ui";
 import { useAppStore } from "../../hooks/useAppStore";
 import { usePlaceText } from "./usePlaceText";
@@ -10,17 +12,10 @@ export function PlaceNotices({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const formatText = usePlaceText();
   const relocation = useAppStore("session", ({ nowMs }) => findActiveRelocation(place, nowMs));
-  const closure = place.closureId === undefined ? undefined : findClosure(place.closureId);
+  const position = usePlacePosition(place);
   return (
     <>
-      {closure && (
-        <Notice
-          tone="closure"
-          icon="cancel"
-          title={t("places.insideClosure")}
-          message={t("places.insideClosureMessage", { name: closure.name })}
-        />
-      )}
+      <PositionNotices position={position} />
       {relocation && (
         <Notice
           icon="map-marker-right"

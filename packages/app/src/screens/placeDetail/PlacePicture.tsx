@@ -1,9 +1,12 @@
 import type { Place } from "@slipface/catalog";
 import { getPlacePicture } from "@slipface/catalog/pictures";
 import { Image } from "expo-image";
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, Text } from "../../components/ui";
 import { useTheme } from "../../providers/ThemeProvider";
 import { RADIUS, SPACING } from "../../theme/tokens";
@@ -18,10 +21,13 @@ interface PlacePictureProps {
 export function PlacePicture({ place, variant }: PlacePictureProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isUnderStatusBar = useIsFocused() && variant === "header" && insets.top > 0;
   const { name, photoCredit } = place;
   const isPhoto = photoCredit !== undefined;
   return (
     <View style={[styles.frame, styles[variant], { backgroundColor: colors.mutedSurface }]}>
+      {isUnderStatusBar && <StatusBar style="light" />}
       <Image
         accessible
         accessibilityLabel={t(isPhoto ? "places.photoOf" : "places.terrainViewOf", { name })}

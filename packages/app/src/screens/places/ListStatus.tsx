@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GpsPill } from "../../components/location/GpsPill";
 import { Button } from "../../components/ui";
+import { useFix } from "../../hooks/useFix";
 import { OverlayFontScale } from "../../providers/ThemeProvider";
 import { FLOATING_SHADOW, RADIUS, SPACING } from "../../theme/tokens";
-import { useFixWhileFocused } from "./useFixWhileFocused";
 
 function GpsWarning(): ReactNode {
-  const { fix, isStale } = useFixWhileFocused();
+  const { fix, isStale } = useFix();
   if (fix && !isStale) return null;
   return (
     <View style={styles.pill}>

@@ -3,13 +3,14 @@ import { METERS_PER_FOOT } from "@slipface/shared/units";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { DistanceLabel } from "../../components/location/DistanceLabel";
 import { openPlace } from "../../components/places/openPlace";
 import { PlaceThumbnail } from "../../components/places/PlaceThumbnail";
-import { Card, Pill, PillRow, Text, Touchable } from "../../components/ui";
+import { usePlacePosition } from "../../components/places/usePlacePosition";
+import { Card, Pill, Text, Touchable } from "../../components/ui";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useLayout } from "../../hooks/useLayout";
 import { SPACING } from "../../theme/tokens";
-import { DistanceLabel } from "./DistanceLabel";
 
 const THUMBNAIL_SIZE = 68;
 
@@ -26,8 +27,9 @@ export const PlaceRow = memo(function PlaceRow({
   const { t } = useTranslation();
   const { formatLength } = useFormatter();
   const { hasLargeText } = useLayout();
+  const position = usePlacePosition(place);
   const elevation = formatLength(place.elevationFt * METERS_PER_FOOT);
-  const distanceLabel = <DistanceLabel place={place} isInline={hasLargeText} />;
+  const distanceLabel = <DistanceLabel position={position} isInline={hasLargeText} />;
   return (
     <Touchable onPress={() => openPlace(place)} style={styles.row}>
       <Card style={styles.card}>
@@ -49,9 +51,9 @@ export const PlaceRow = memo(function PlaceRow({
             {t("places.rowElevation", { elevation: elevation.text })}
           </Text>
           {place.closureId !== undefined && (
-            <PillRow>
+            <View style={styles.pill}>
               <Pill tone="closure" label={t("places.closed")} />
-            </PillRow>
+            </View>
           )}
           {hasLargeText && distanceLabel}
         </View>
@@ -67,9 +69,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.xs },
+  pill: { alignItems: "flex-start", paddingTop: SPACING.xs },
 });

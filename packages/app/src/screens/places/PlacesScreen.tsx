@@ -88,7 +88,7 @@ export function PlacesScreen(): ReactNode {
         renderItem={({ item }) => (
           <PlaceRow place={item} isCategoryVisible={isSearching || tab === "services"} />
         )}
-        ListHeaderComponent={isShort ? filters : null}
+        ListHeaderComponent={isShort ? filters : undefined}
         ListEmptyComponent={
           <EmptyState
             icon="map-search-outline"
