@@ -13,13 +13,12 @@ import { createTestPhone } from "../support/testPhone";
 import {
   buildDuneRide,
   createRecordingPhone,
+  FIX_TIMES,
+  FIXES,
   getRecording,
   getTracks,
   listStoredTimes,
 } from "./recordingSupport";
-
-const FIXES = buildDuneRide(59);
-const FIX_TIMES = FIXES.map(({ t }) => t);
 
 describe("start", () => {
   test.each([

@@ -8,15 +8,13 @@ import {
   stopRecording,
 } from "../../src/services/recording/recordingService";
 import {
-  buildDuneRide,
   createRecordingPhone,
+  FIX_TIMES,
+  FIXES,
   getRecording,
   getTracks,
   listStoredTimes,
 } from "./recordingSupport";
-
-const FIXES = buildDuneRide(199);
-const FIX_TIMES = FIXES.map(({ t }) => t);
 
 describe("after a kill", () => {
   test("a ride continues unasked in a headless start", async () => {

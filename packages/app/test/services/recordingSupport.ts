@@ -14,6 +14,9 @@ export function buildDuneRide(durationS: number) {
   );
 }
 
+export const FIXES = buildDuneRide(199);
+export const FIX_TIMES = FIXES.map(({ t }) => t);
+
 /** Returns a phone that is recording and has received `fixes`. */
 export async function createRecordingPhone(fixes = []) {
   const phone = await createTestPhone();

@@ -8,28 +8,56 @@ import { Divider, Statistic, StatisticRow } from "../ui";
 
 interface RideFiguresProps {
   statistics: TrackStatistics;
+  /** Enlarges the figures and stacks them in one column. */
+  isLarge?: boolean;
   /** Sits beside the distance. */
   children: ReactNode;
 }
 
-export function RideFigures({ statistics, children }: RideFiguresProps): ReactNode {
+function StatisticColumn({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.column}>{children}</View>;
+}
+
+export function RideFigures({
+  statistics,
+  isLarge = false,
+  children,
+}: RideFiguresProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatLength, formatSpeed } = useFormatter();
   const { distanceM, movingTimeS, topSpeedMps, climbM } = statistics;
+  const Group = isLarge ? StatisticColumn : StatisticRow;
+  const detailSize = isLarge ? "display" : "figure";
   return (
     <View style={styles.figures}>
-      <StatisticRow>
-        <Statistic size="display" label={t("common.distance")} figure={formatDistance(distanceM)} />
+      <Group>
+        <Statistic
+          size={isLarge ? "hero" : "display"}
+          label={t("common.distance")}
+          figure={formatDistance(distanceM)}
+        />
         {children}
-      </StatisticRow>
+      </Group>
       <Divider />
-      <StatisticRow>
-        <Statistic label={t("tracks.detail.movingTime")} figure={formatDuration(movingTimeS)} />
-        <Statistic label={t("tracks.detail.topSpeed")} figure={formatSpeed(topSpeedMps)} />
-        <Statistic label={t("tracks.detail.climb")} figure={formatLength(climbM)} />
-      </StatisticRow>
+      <Group>
+        <Statistic
+          size={detailSize}
+          label={t("tracks.detail.movingTime")}
+          figure={formatDuration(movingTimeS)}
+        />
+        <Statistic
+          size={detailSize}
+          label={t("tracks.detail.topSpeed")}
+          figure={formatSpeed(topSpeedMps)}
+        />
+        <Statistic
+          size={detailSize}
+          label={t("tracks.detail.climb")}
+          figure={formatLength(climbM)}
+        />
+      </Group>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ figures: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ figures: { gap: SPACING.sm }, column: { gap: SPACING.lg } });

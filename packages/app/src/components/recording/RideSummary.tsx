@@ -17,12 +17,6 @@ export function RideSummary(): ReactNode {
   const hasWriteError = useAppStore("session", ({ writeError }) => writeError !== null);
   return (
     <>
-      <RideFigures statistics={statistics}>
-        <TrackOutline
-          outline={buildLiveLines(liveLine).flatMap(({ positions }) => positions)}
-          size={OUTLINE_SIZE}
-        />
-      </RideFigures>
       {hasWriteError && (
         <Notice
           tone="dangerTint"
@@ -30,6 +24,12 @@ export function RideSummary(): ReactNode {
           message={t("errors.writeMessage")}
         />
       )}
+      <RideFigures statistics={statistics}>
+        <TrackOutline
+          outline={buildLiveLines(liveLine).flatMap(({ positions }) => positions)}
+          size={OUTLINE_SIZE}
+        />
+      </RideFigures>
     </>
   );
 }

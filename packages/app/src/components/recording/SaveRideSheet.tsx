@@ -1,21 +1,24 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppStore } from "../../hooks/useAppStore";
+import { useLayout } from "../../hooks/useLayout";
 import { useServices } from "../../hooks/useServices";
 import { formatDate } from "../../i18n/dates";
 import { navigateFromRoot } from "../../navigation/navigate";
 import { saveRecording } from "../../services/recording/finishRecording";
-import { pauseRecording, resumeRecording } from "../../services/recording/recordingService";
+import { pauseRecording } from "../../services/recording/recordingService";
 import { showToast } from "../../services/toasts";
 import { TrackNameField, useTrackNameForm } from "../tracks/TrackNameField";
 import { Button, ButtonRow, Sheet } from "../ui";
 import { DiscardRideDialog } from "./DiscardRideDialog";
+import { ResumeButton } from "./ResumeButton";
 import { RideSummary } from "./RideSummary";
 
 /** Stays mounted for the whole ride, so that closing the sheet keeps a typed name. */
 export function SaveRideSheet({ isOpen }: { isOpen: boolean }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
+  const { isShort } = useLayout();
   const startedAtMs = useAppStore("recording", ({ timer }) => timer.startedAtMs);
   const { control, handleSubmit } = useTrackNameForm(formatDate(startedAtMs));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -29,16 +32,11 @@ export function SaveRideSheet({ isOpen }: { isOpen: boolean }): ReactNode {
 
   return (
     <Sheet title={t("recording.save.title")} onClose={() => void pauseRecording(services)}>
-      <RideSummary />
+      {!isShort && <RideSummary />}
       <TrackNameField control={control} onSubmit={() => void submitForm()} />
       <Button icon="check" label={t("common.save")} onPress={() => void submitForm()} />
       <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="play"
-          label={t("recording.resume")}
-          onPress={() => void resumeRecording(services)}
-        />
+        <ResumeButton variant="secondary" />
         <Button
           variant="secondaryDanger"
           icon="trash-can-outline"
@@ -46,6 +44,7 @@ export function SaveRideSheet({ isOpen }: { isOpen: boolean }): ReactNode {
           onPress={() => setIsConfirmingDiscard(true)}
         />
       </ButtonRow>
+      {isShort && <RideSummary />}
       {isConfirmingDiscard && <DiscardRideDialog onClose={() => setIsConfirmingDiscard(false)} />}
     </Sheet>
   );

@@ -9,8 +9,7 @@ export const recording = {
   status: { recording: "Recording", paused: "Paused", signalLost: "No GPS" },
   idle: {
     title: "Record a ride",
-    message:
-      "It keeps going with the phone locked and no signal, and can lead you back the way you came.",
+    message: "It keeps going with the phone locked, and can lead you back.",
     lastRide: "Last ride",
   },
   signalLost: {

@@ -6,11 +6,11 @@ import { ActivityMap } from "../../components/map/ActivityMap";
 import { useRiderCamera } from "../../components/map/useRiderCamera";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useWakeLock } from "../../hooks/useWakeLock";
-import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
+import { SPACING } from "../../theme/tokens";
 import { GpsChip } from "../map/GpsChip";
 import { IdlePanel } from "./IdlePanel";
 import { NotificationsRow } from "./NotificationsRow";
-import { RideControls } from "./RideControls";
+import { BackToStartButton, RideControls } from "./RideControls";
 import { RidePanel } from "./RidePanel";
 import { RideStatusChip } from "./RideStatusChip";
 
@@ -23,7 +23,7 @@ export function RecordScreen(): ReactNode {
   return (
     <PanelScreen
       hasBackButton={false}
-      media={<ActivityMap camera={camera} topClearance={TOUCH_SIZE.regular + SPACING.md} />}
+      media={<ActivityMap camera={camera} />}
       mediaActions={
         <View style={styles.chips}>
           {isFocused && <RideStatusChip />}
@@ -34,6 +34,7 @@ export function RecordScreen(): ReactNode {
     >
       {status === "idle" ? <IdlePanel /> : <RidePanel />}
       <NotificationsRow />
+      <BackToStartButton />
     </PanelScreen>
   );
 }

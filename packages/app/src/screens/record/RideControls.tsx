@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { openGuidance } from "../../components/guidance/openGuidance";
+import { ResumeButton } from "../../components/recording/ResumeButton";
 import { Button, ButtonRow } from "../../components/ui";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useServices } from "../../hooks/useServices";
 import {
   pauseRecording,
-  resumeRecording,
   startRecording,
   stopRecording,
 } from "../../services/recording/recordingService";
@@ -54,11 +54,7 @@ export function RideControls(): ReactNode {
   return (
     <ButtonRow>
       {status === "paused" ? (
-        <Button
-          icon="play"
-          label={t("recording.resume")}
-          onPress={() => void resumeRecording(services)}
-        />
+        <ResumeButton />
       ) : (
         <Button
           variant="secondary"

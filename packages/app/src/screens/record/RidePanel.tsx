@@ -9,9 +9,9 @@ import { Notice, Statistic } from "../../components/ui";
 import { useAppStore, useAppStoreWhileFocused } from "../../hooks/useAppStore";
 import { useFix } from "../../hooks/useFix";
 import { useFormatter } from "../../hooks/useFormatter";
-import { BackToStartButton } from "./RideControls";
+import { useLayout } from "../../hooks/useLayout";
 
-function CurrentSpeed(): ReactNode {
+function CurrentSpeed({ isLarge }: { isLarge: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatter();
   const { fix, isStale } = useFix();
@@ -19,7 +19,7 @@ function CurrentSpeed(): ReactNode {
   const speedMps = fix && !isStale ? (fix.speedMps ?? 0) : null;
   return (
     <Statistic
-      size="display"
+      size={isLarge ? "hero" : "display"}
       label={t("recording.speed")}
       figure={formatSpeed(speedMps)}
       isStale={isStale}
@@ -42,13 +42,14 @@ function SignalNotice(): ReactNode {
 
 export function RidePanel(): ReactNode {
   const recorder = useAppStoreWhileFocused("recording", (recording) => recording.recorder);
+  const { isWide, isShort } = useLayout();
+  const isTablet = isWide && !isShort;
   return (
     <>
       <SignalNotice />
-      <RideFigures statistics={getRecorderStatistics(recorder)}>
-        <CurrentSpeed />
+      <RideFigures statistics={getRecorderStatistics(recorder)} isLarge={isTablet}>
+        <CurrentSpeed isLarge={isTablet} />
       </RideFigures>
-      <BackToStartButton />
     </>
   );
 }
