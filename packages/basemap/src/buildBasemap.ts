@@ -62,9 +62,9 @@ export async function buildBasemap(
   progress: Progress,
 ): Promise<TileSummary> {
   const coverage = { bounds: options.bounds, maxZoom: options.maxZoom };
+  const rasters = await loadRasters(options, progress);
   const output = stageOutput(options.output);
   try {
-    const rasters = await loadRasters(options, progress);
     const pyramids = await buildPyramids(rasters, output.scratchDirectory, tasks, progress);
     const summary = await writeTiles({
       ...coverage,

@@ -16,7 +16,8 @@ export interface StagedOutput {
 
 function assertReplaceable(outputDirectory: string): void {
   const entries = existsSync(outputDirectory) ? readdirSync(outputDirectory) : [];
-  const foreignEntry = entries.find((entry) => !BASEMAP_ENTRY_PATTERN.test(entry));
+  const hasMetadata = entries.includes("metadata.json");
+  const foreignEntry = entries.find((entry) => !hasMetadata || !BASEMAP_ENTRY_PATTERN.test(entry));
   if (foreignEntry !== undefined) {
     throw new Error(
       `expected a basemap or an empty directory to replace, found ${foreignEntry} in it`,
@@ -40,6 +41,7 @@ export function stageOutput(outputDirectory: string): StagedOutput {
   }
 
   function publish(): void {
+    assertReplaceable(targetDirectory);
     if (existsSync(targetDirectory)) renameSync(targetDirectory, previousDirectory);
     renameSync(tileDirectory, targetDirectory);
   }

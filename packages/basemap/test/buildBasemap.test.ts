@@ -8,6 +8,7 @@ import { listTiles } from "../src/grid/tileGrid";
 import { parseOptions, type CliOptions } from "../src/options";
 import { SILENT_PROGRESS } from "../src/progress";
 import * as tasks from "../src/workers/tasks";
+import { COMMAND_TIMEOUT_MS, formatBounds, runCommand } from "./support/command";
 import {
   createEarlierBasemap,
   createTemporaryDirectory,
@@ -17,7 +18,7 @@ import {
 import { GEO_KEYS, writeSurface } from "./support/geoTiff";
 import { buildBounds, buildGrid } from "./support/terrain";
 
-jest.setTimeout(120_000);
+jest.setTimeout(COMMAND_TIMEOUT_MS);
 
 const GRID = buildGrid();
 const ELEVATION_PATH = writeSurface(GRID, (eastM) => 100 + eastM / 10);
@@ -81,9 +82,14 @@ test("renders the picture of a place inside the bounds", async () => {
   const [place] = PLACES;
   const pictures = createTemporaryDirectory();
   const bounds = computeBounds([offsetPosition(place, -20, -20), offsetPosition(place, 20, 20)]);
-  const elevation = [writeSurface(buildGrid({ resolutionM: 1000 }), () => 100)];
+  const elevation = writeSurface(buildGrid({ resolutionM: 1000 }), () => 100);
 
-  await runBuild(buildOptions({ elevation, bounds, pictures }));
+  await runCommand({
+    elevation,
+    bounds: formatBounds(bounds),
+    pictures,
+    output: createEarlierBasemap(),
+  });
 
   expect(readdirSync(pictures)).toContain(place.photoAsset);
 });
@@ -144,7 +150,7 @@ test("refuses to replace an --output directory that is not a basemap", async () 
 });
 
 test("restores the basemap that an interrupted replacement had moved aside", async () => {
-  const options = buildOptions({ elevation: ["missing.tif"] });
+  const options = buildOptions({ elevation: [writeSurface(GRID, () => NaN)] });
   mkdirSync(`${options.output}.partial`);
   renameSync(options.output, `${options.output}.partial/previous`);
 

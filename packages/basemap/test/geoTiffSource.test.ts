@@ -52,6 +52,12 @@ test.each([
     geoKeys: { [GEO_KEYS.geographicCrs]: 4326, [GEO_KEYS.projectedCrs]: 32611 },
   },
   {
+    name: "NAD27 UTM",
+    crs: "+proj=utm +zone=11 +ellps=clrk66 +towgs84=-8,160,176",
+    pixelSize: 10,
+    geoKeys: { [GEO_KEYS.projectedCrs]: 26711 },
+  },
+  {
     name: "California Albers",
     crs: "+proj=aea +lat_0=0 +lon_0=-120 +lat_1=34 +lat_2=40.5 +x_0=0 +y_0=-4000000 +datum=NAD83",
     pixelSize: 10,

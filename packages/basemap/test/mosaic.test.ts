@@ -1,6 +1,8 @@
+import { shadeTerrain } from "../src/shading/shadeTerrain";
 import type { TerrainReader } from "../src/terrain/types";
-import { writeSurface } from "./support/geoTiff";
-import { buildGrid, loadGeoTiffTerrain, readHeightM } from "./support/terrain";
+import { writeTemporaryFile } from "./support/files";
+import { encodeGeoTiff, writeSurface } from "./support/geoTiff";
+import { buildGrid, loadGeoTiffTerrain, readHeightM, samplePhotograph } from "./support/terrain";
 
 jest.setTimeout(30_000);
 
@@ -80,4 +82,26 @@ test.each([8, 16, 32, 64])("keeps a slope in position at %i m a pixel", async (r
     500,
     1,
   );
+});
+
+test("shades neighboring grids without a seam where rasters fade into each other", async () => {
+  const grid = buildGrid({ resolutionM: 2, sizePx: 300 });
+  const samples = samplePhotograph(grid, (eastM, northM) =>
+    northM < eastM / 10 - 80 ? [0, 0, 0] : [214, 190, 156],
+  );
+  const terrain = await loadGeoTiffTerrain({
+    elevationPaths: [
+      writeSurface(COARSE_GRID, () => 100),
+      writeSurface(grid, (eastM) => 100 + 5 * Math.sin(eastM / 13)),
+    ],
+    imageryPath: writeTemporaryFile(encodeGeoTiff({ samples, grid })),
+  });
+  const [westGrid, eastGrid] = [-100, 0].map((eastM) => ({
+    ...buildGrid({ sizePx: 1, resolutionM: 2, eastM }),
+    width: 50,
+  }));
+
+  const pixels = [...shadeTerrain(terrain, westGrid), ...shadeTerrain(terrain, eastGrid)];
+
+  expect(pixels).toEqual([...shadeTerrain(terrain, { ...westGrid, width: 100 })]);
 });

@@ -4,6 +4,8 @@ import type { Georeference } from "../../grid/georeference";
 
 const USER_DEFINED_CODE = 32767;
 const RASTER_PIXEL_IS_POINT = 2;
+/** EPSG:1173. toProj4 gives no datum shift, and NAD27 is about 80 m from WGS 84 at the dunes. */
+const NAD27_SHIFT = "+towgs84=-8,160,176";
 
 function parseCrs(geoKeys: GeoKeys): ReturnType<typeof toProj4> {
   const { GeographicTypeGeoKey: geographicCode, ...projectedKeys } = geoKeys;
@@ -55,7 +57,7 @@ export function readGeoreference(image: GeoTIFFImage): {
   const cornerOffsetPx = geoKeys.GTRasterTypeGeoKey === RASTER_PIXEL_IS_POINT ? -0.5 : 0;
   return {
     georeference: {
-      crs,
+      crs: crs.includes("+ellps=clrk66") ? `${crs} ${NAD27_SHIFT}` : crs,
       origin: { x: c + cornerOffsetPx * (a + b), y: f + cornerOffsetPx * (d + e) },
       columnStep: { x: a, y: d },
       rowStep: { x: b, y: e },
