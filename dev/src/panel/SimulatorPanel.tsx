@@ -13,6 +13,7 @@ import { startRideToDestination, startSampleRide } from "../simulator/rideAction
 import { rideTrackFile } from "../simulator/rideTrackFile";
 import type { SimulatorState } from "../simulator/simulatorStore";
 import { ControlGroup, type Control } from "./ControlGroup";
+import { ExternalActionControls } from "./ExternalActionControls";
 
 export function SimulatorPanel({
   simulator,
@@ -113,6 +114,7 @@ export function SimulatorPanel({
         title="Answer to permission dialogs"
         controls={buildChoices("permissionAnswer", ["granted", "denied"])}
       />
+      <ExternalActionControls services={services} />
       <Section title="Log">
         <Text selectable variant="caption" color="mutedText">
           {state.log.join("\n")}

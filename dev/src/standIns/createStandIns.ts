@@ -6,6 +6,7 @@ import type { Simulator } from "../simulator/createSimulator";
 import { createCompassStandIn } from "./compass";
 import { createFileStandIn } from "./files";
 import { createPermissionStandIn } from "./permissions";
+import { createSurfaceStandIns } from "./surfaces";
 import { createWeatherStandIns } from "./weather";
 
 export function createStandIns(simulator: Simulator, config: AppConfig): Devices {
@@ -28,6 +29,7 @@ export function createStandIns(simulator: Simulator, config: AppConfig): Devices
     createUuid: randomUUID,
     files: createFileStandIn(),
     permissions: createPermissionStandIn(simulator),
+    surfaces: createSurfaceStandIns(simulator),
     weather: createWeatherStandIns(simulator, config.apiBaseUrl),
     alertNotifier: {
       vibrate: () => logEffect("Vibration"),

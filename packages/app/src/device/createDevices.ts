@@ -8,6 +8,7 @@ import { createFileDevice } from "./fileDevice";
 import { lifecycle } from "./lifecycle";
 import { createLocationSource } from "./locationSource";
 import { permissions } from "./permissions";
+import { createSurfaceDevices } from "./surfaces/createSurfaceDevices";
 import { systemActions } from "./systemActions";
 import { systemClock } from "./systemClock";
 import { createWeatherDevices } from "./weatherDevices";
@@ -23,6 +24,7 @@ export function createDevices(config: AppConfig): Devices {
     lifecycle,
     location: createLocationSource(),
     permissions,
+    surfaces: createSurfaceDevices(),
     system: systemActions,
     weather: createWeatherDevices(config.apiBaseUrl),
   };

@@ -9,6 +9,7 @@ import { processFixes } from "./location/processFixes";
 import { syncLocationMode } from "./location/syncLocationMode";
 import { loadRecording } from "./recording/loadRecording";
 import { loadSettings } from "./settings/settingsService";
+import { startSurfaces } from "./surfaces/surfaceService";
 import { loadTracks } from "./tracks/loadTracks";
 import type { ServiceDependencies, Services } from "./types";
 import { loadWaypoints } from "./waypoints/waypointService";
@@ -32,6 +33,7 @@ export async function createServices(dependencies: ServiceDependencies): Promise
     stores: createStores(),
     i18n,
     t: i18n.t,
+    enqueueSurfaceTask: pLimit(1),
     enqueueTask: pLimit(1),
   };
 
@@ -45,6 +47,7 @@ export async function createServices(dependencies: ServiceDependencies): Promise
   loadRecording(services);
   loadGuidance(services);
   await loadWeather(services);
+  startSurfaces(services);
 
   devices.location.setListener((fixes) => processFixes(services, fixes));
   await syncLocationMode(services);

@@ -1,6 +1,7 @@
 import type { CompassReading, LocationFix } from "@slipface/shared/location";
 import type { Settings } from "@slipface/shared/schemas";
 import type { LocationAccess, LocationMode } from "../stores/locationStore";
+import type { SurfaceDevices } from "./surfaces/surfaceDevices";
 import type { FileDevice } from "./tracks/fileDevice";
 import type { WeatherDevices } from "./weather/weatherDevices";
 
@@ -94,6 +95,7 @@ export interface Devices {
   lifecycle: Lifecycle;
   location: LocationSource;
   permissions: Permissions;
+  surfaces: SurfaceDevices;
   system: SystemActions;
   weather: WeatherDevices;
 }

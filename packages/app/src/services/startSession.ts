@@ -1,5 +1,6 @@
 import { SECOND_MS } from "@slipface/shared/units";
 import type { Unsubscribe } from "./devices";
+import { startExternalActions } from "./externalActions/handleExternalAction";
 import { startCompassSync } from "./location/compassService";
 import { refreshLocationAccess, refreshLocationAccessIfSilent } from "./location/locationAccess";
 import type { Services } from "./types";
@@ -39,6 +40,7 @@ export function startSession(services: Services): Unsubscribe {
   const subscriptions = [
     startClockTicks(services),
     startCompassSync(services),
+    startExternalActions(services),
     startWeatherRefresh(services),
   ];
   return () => {

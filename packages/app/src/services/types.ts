@@ -15,6 +15,8 @@ export interface Services extends ServiceDependencies {
   stores: Stores;
   i18n: i18n;
   t: TFunction;
+  /** A separate queue for the lock screen and widgets, so that a slow one never delays a fix. */
+  enqueueSurfaceTask: (task: () => void | Promise<void>) => Promise<void>;
   /** Runs `task` after every earlier task, in the queue that fixes pass through. Not reentrant. */
   enqueueTask: <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
 }

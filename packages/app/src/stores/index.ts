@@ -8,6 +8,7 @@ import { createLocationStore, type LocationState } from "./locationStore";
 import { createRecordingStore, type RecordingState } from "./recordingStore";
 import { createSessionStore, type SessionState } from "./sessionStore";
 import { createSettingsStore } from "./settingsStore";
+import { createSurfaceStore, type SurfaceState } from "./surfaceStore";
 import { createTrackStore, type TrackState } from "./trackStore";
 import { createWaypointStore, type WaypointState } from "./waypointStore";
 import { createWeatherStore, type WeatherState } from "./weatherStore";
@@ -21,6 +22,7 @@ export interface StoreStates {
   recording: RecordingState;
   session: SessionState;
   settings: Settings;
+  surfaces: SurfaceState;
   tracks: TrackState;
   waypoints: WaypointState;
   weather: WeatherState;
@@ -38,6 +40,7 @@ export function createStores(): Stores {
     recording: createRecordingStore(),
     session: createSessionStore(),
     settings: createSettingsStore(),
+    surfaces: createSurfaceStore(),
     tracks: createTrackStore(),
     waypoints: createWaypointStore(),
     weather: createWeatherStore(),

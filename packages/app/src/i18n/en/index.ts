@@ -11,6 +11,7 @@ import { places } from "./places";
 import { recording } from "./recording";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
+import { surfaces } from "./surfaces";
 import { tracks } from "./tracks";
 import { units } from "./units";
 import { waypoints } from "./waypoints";
@@ -31,6 +32,7 @@ export const en = {
   recording,
   settings,
   sharing,
+  surfaces,
   tracks,
   units,
   waypoints,

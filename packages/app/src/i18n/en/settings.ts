@@ -3,7 +3,7 @@ export const settings = {
   units: { title: "Units", imperial: "Miles, feet", metric: "Km, meters" },
   appearance: { title: "Appearance", system: "System", light: "Light", dark: "Dark" },
   alerts: "Alerts",
-  vibration: { title: "Vibration", subtitle: "For closed areas, going off track and arriving" },
+  vibration: { title: "Vibration", subtitle: "Closed areas, off track and arrival" },
   offTrack: {
     title: "Off-track distance",
     subtitle: "How far you can drift from a track you follow before an alert",
@@ -11,7 +11,7 @@ export const settings = {
     increase: "Increase off-track distance",
   },
   yourData: "Your data",
-  exportAll: { title: "Export everything", subtitle: "All tracks and waypoints as one GPX file" },
+  exportAll: { title: "Export everything", subtitle: "Tracks and waypoints, as GPX" },
   information: "Information",
   version: "Slipface {{version}}",
   rules: {

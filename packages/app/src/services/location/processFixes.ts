@@ -5,6 +5,7 @@ import { commitChanges } from "../commitChanges";
 import { prepareFollowingUpdate } from "../following/prepareFollowingUpdate";
 import { prepareArrivalUpdate } from "../guidance/prepareArrivalUpdate";
 import { prepareRecordingUpdate } from "../recording/prepareRecordingUpdate";
+import { syncSurfaces } from "../surfaces/surfaceService";
 import type { Services } from "../types";
 
 /** A fix dated further ahead of the clock than this must not block the correctly dated ones after it. */
@@ -37,10 +38,18 @@ function publishPosition({ stores }: Services, fixes: readonly LocationFix[]): v
 }
 
 /**
- * The one path of every fix: reducers, one transaction, stores, then alerts. It resolves only when
+ * The one path of every fix: reducers, one transaction, stores, alerts, surfaces. It resolves only when
  * all of that is done, because a headless runtime may be destroyed right after.
  */
-export function processFixes(services: Services, fixes: readonly LocationFix[]): Promise<void> {
+export async function processFixes(
+  services: Services,
+  fixes: readonly LocationFix[],
+): Promise<void> {
+  await applyFixes(services, fixes);
+  await syncSurfaces(services);
+}
+
+function applyFixes(services: Services, fixes: readonly LocationFix[]): Promise<void> {
   return services.enqueueTask(async () => {
     const newFixes = selectNewFixes(services, fixes);
     const updates = [

@@ -4,6 +4,7 @@ import { createFakeClock } from "./fakeClock";
 import { createFakeEmitter } from "./fakeEmitter";
 import { createFakeFileDevice } from "./fakeFileDevice";
 import { createFakePermissions } from "./fakePermissions";
+import { createFakeSurfaceDevices } from "./fakeSurfaceDevices";
 import { createFakeWeatherDevices } from "./fakeWeatherDevices";
 
 function createFakeLocationSource() {
@@ -66,6 +67,7 @@ export function createFakeDevices({ access, isActive }, previous) {
     lifecycle: createFakeLifecycle(isActive),
     location: createFakeLocationSource(),
     permissions: previous?.permissions ?? createFakePermissions(access),
+    surfaces: createFakeSurfaceDevices(),
     system: createAsyncMocks("shareText", "copyText", "openDialer"),
     weather: createFakeWeatherDevices(previous?.weather),
   };
