@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { BLOCKED_PERMISSIONS } from "./config/blockedPermissions.js";
 import { buildAppConfig } from "./config/buildAppConfig.js";
 import { findTilesDirectory } from "./config/findTilesDirectory.js";
 
@@ -23,6 +24,21 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Nothing is collected. The reasons cover the APIs that React Native and Expo modules call.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries({
+        UserDefaults: ["CA92.1", "1C8F.1"],
+        FileTimestamp: ["C617.1", "3B52.1"],
+        DiskSpace: ["E174.1"],
+        SystemBootTime: ["35F9.1"],
+      }).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {
@@ -35,13 +51,7 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [
-      "android.permission.ACTIVITY_RECOGNITION",
-      "com.google.android.gms.permission.ACTIVITY_RECOGNITION",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
     ["expo-router", { sitemap: false }],
@@ -86,8 +96,11 @@ const config: ExpoConfig = {
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     ["./plugins/withBasemapTiles", { tilesDirectory }],
     ["./plugins/withSharedLinks", { shareBaseUrl: appConfig.shareBaseUrl }],
+    ["./plugins/withSurfaces", { appId: APP_ID, color: BRAND_COLOR }],
     "./plugins/withTrackFiles",
   ],
+  // Compiles app-intents/ into the iOS app target.
+  experiments: { inlineModules: { watchedDirectories: ["app-intents"] } },
   extra: { appConfig },
 };
 
