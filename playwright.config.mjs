@@ -6,7 +6,7 @@ const PORT = Number(process.env.E2E_PORT ?? 8091);
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    ["chromium", "chromium-browser", "google-chrome"]
+    ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!executablePath) throw new Error("chromium is not on PATH; install it or set CHROMIUM_PATH");

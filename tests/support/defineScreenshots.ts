@@ -17,7 +17,26 @@ const SCREEN_VARIANTS = {
 };
 
 /** Tiles, pictures and camera animations give no common signal when they finish. */
-const SETTLE_DELAY_MS = 1200;
+const SETTLE_DELAY_MS = 900;
+
+/** Waits until an idle page has finished its requests and started no new one for SETTLE_DELAY_MS. */
+function trackRequests(page) {
+  const counts = { started: 0, ended: 0 };
+  page.on("request", () => (counts.started += 1));
+  page.on("requestfinished", () => (counts.ended += 1));
+  page.on("requestfailed", () => (counts.ended += 1));
+
+  return async function waitUntilSettled() {
+    let endedCount;
+    do {
+      await page.evaluate(
+        () => new Promise((resolve) => globalThis.requestIdleCallback(() => resolve())),
+      );
+      endedCount = counts.ended;
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+    } while (counts.started > endedCount);
+  };
+}
 
 function defineCaptures(variants, name, arrangeState) {
   for (const [variantName, { insets, ...options }] of Object.entries(variants)) {
@@ -26,8 +45,9 @@ function defineCaptures(variants, name, arrangeState) {
       test(`${variantName}/${name}`, async ({ app, page }) => {
         const session = await page.context().newCDPSession(page);
         await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+        const waitUntilSettled = trackRequests(page);
         await arrangeState(app);
-        await page.waitForTimeout(SETTLE_DELAY_MS);
+        await waitUntilSettled();
         await page.screenshot({
           path: `screenshots/${variantName}/${name}.png`,
           style: '[aria-label="Open simulator"] { display: none !important }',

@@ -23,8 +23,6 @@ const NEXT_CAMERA_MODE: Record<CameraMode, CameraMode> = {
 const NO_LINES: readonly MapLine[] = [];
 /** The column of camera buttons needs this much free height, in points. */
 const MIN_COLUMN_HEIGHT = 272;
-/** Above this scale, starting to follow the rider also zooms in. */
-const MAX_FOLLOW_METERS_PER_POINT = 20;
 
 export interface DuneMapProps {
   camera: MapCameraControl;
@@ -53,7 +51,7 @@ export function DuneMap({
   legendButton,
   onLongPress,
 }: DuneMapProps): ReactNode {
-  const { mapRef, initialTarget, mode, setMode, moveCamera } = camera;
+  const { mapRef, initialTarget, mode, setMode } = camera;
   const services = useServices();
   const insets = useSafeAreaInsets();
   const isDimmed = useIsMapDimmed();
@@ -71,14 +69,10 @@ export function DuneMap({
   }, []);
 
   async function cycleCameraMode(): Promise<void> {
-    const { fix } = services.stores.location.getState();
-    if (!fix) {
-      if (await ensureLocationAccess(services))
-        showToast(services, { message: services.t("location.waiting") });
-    } else if (mode === "northUp" && (metersPerPoint ?? 0) > MAX_FOLLOW_METERS_PER_POINT) {
-      moveCamera({ center: { lat: fix.lat, lon: fix.lon }, zoom: RIDING_ZOOM }, "follow");
-    } else {
+    if (services.stores.location.getState().fix) {
       setMode(NEXT_CAMERA_MODE[mode]);
+    } else if (await ensureLocationAccess(services)) {
+      showToast(services, { message: services.t("location.waiting") });
     }
   }
 

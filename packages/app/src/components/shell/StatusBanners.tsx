@@ -48,7 +48,7 @@ function useWriteErrorBanner(): StatusBannerContent | null {
 
 /** The banners above every screen. They take space in the layout, so they cover nothing. */
 export function StatusBanners({ children }: { children: ReactNode }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const insetsBelowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const banners = [
@@ -58,11 +58,15 @@ export function StatusBanners({ children }: { children: ReactNode }): ReactNode 
     useRecordingBanner(),
   ].filter((banner) => banner !== null);
   const [firstBanner] = banners;
-  const hasWhiteText = firstBanner && colors[TONES[firstBanner.tone].foreground] === "#ffffff";
+  const hasLightText =
+    firstBanner &&
+    (firstBanner.tone.endsWith("Tint")
+      ? isDark
+      : colors[TONES[firstBanner.tone].foreground] === "#ffffff");
 
   return (
     <>
-      {firstBanner && <StatusBar style={hasWhiteText ? "light" : "dark"} />}
+      {firstBanner && <StatusBar style={hasLightText ? "light" : "dark"} />}
       <OverlayFontScale>
         {banners.map((content) => (
           <StatusBanner key={content.id} content={content} isFirst={content === firstBanner} />

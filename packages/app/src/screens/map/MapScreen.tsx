@@ -51,7 +51,7 @@ export function MapScreen(): ReactNode {
         onLongPress={setNewWaypointPosition}
         legendButton={
           <IconButton
-            icon="map-legend"
+            icon="information-outline"
             variant="floating"
             label={t("map.legend.title")}
             onPress={() => setIsLegendOpen(true)}
