@@ -1,0 +1,1 @@
+export { ConfirmActionScreen as default } from "../src/screens/confirmAction/ConfirmActionScreen";

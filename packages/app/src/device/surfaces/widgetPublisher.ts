@@ -1,0 +1,39 @@
+import type { Widget } from "expo-widgets";
+import { Platform } from "react-native";
+import type { Clock } from "../../services/devices";
+import type { WidgetPublisher } from "../../services/surfaces/surfaceDevices";
+import { actionsWidget, campWidget, weatherWidget } from "../../widgets/homeWidgets";
+import { buildLayoutProps, type LayoutProps } from "../../widgets/widgetTheme";
+
+export function createWidgetPublisher(clock: Clock): WidgetPublisher {
+  const publishedJsonByWidget = new Map<object, string>();
+
+  function publishContent<Content>(
+    widget: Widget<LayoutProps<Content>>,
+    content: Content,
+    staleAtMs = 0,
+  ): void {
+    // Each widget has its own reload budget.
+    const contentJson = JSON.stringify(content);
+    if (contentJson === publishedJsonByWidget.get(widget)) return;
+
+    const props = buildLayoutProps(content);
+    const nowMs = clock.getNowMs();
+    if (Platform.OS === "ios" && staleAtMs > nowMs) {
+      // The second entry grays the reading without a reload. Date would truncate a fractional time.
+      const entryTimesMs = [nowMs, Math.ceil(staleAtMs)];
+      widget.updateTimeline(entryTimesMs.map((timeMs) => ({ date: new Date(timeMs), props })));
+    } else {
+      widget.updateSnapshot(props);
+    }
+    publishedJsonByWidget.set(widget, contentJson);
+  }
+
+  return {
+    publishSnapshot({ camp, weather, buttons }) {
+      publishContent(campWidget, camp, camp.time?.staleAtMs);
+      publishContent(weatherWidget, weather, weather.time?.staleAtMs);
+      publishContent(actionsWidget, buttons);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { ActionsWidget } from "./android/ActionsWidget";
+export { ReadingWidget } from "./android/ReadingWidget";
