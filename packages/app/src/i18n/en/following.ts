@@ -16,7 +16,7 @@ export const following = {
   gapTitle: "This stretch wasn't recorded",
   gapMessage: "The dashed line is straight, not a ridden path. Pick your own way across.",
   finished: { forward: "End of the track", reverse: "Back at the start" },
-  finishedMessage: "You made it. Off-track alerts have stopped.",
+  finishedMessage: "Off-track alerts have stopped.",
   tooShort: "This track is too short to follow.",
   draftTooShort: "You're still at the start of this ride.",
   emptyTitle: "Not following a track",

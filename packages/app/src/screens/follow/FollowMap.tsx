@@ -6,9 +6,9 @@ import { useFollowLines } from "../../components/following/useFollowLines";
 import { DuneMap } from "../../components/map/DuneMap";
 import { LABEL_PRIORITY } from "../../components/map/mapPins";
 import { useMapPins } from "../../components/map/useMapPins";
-import { useRiderCamera } from "../../components/map/useRiderCamera";
 import { useAppStore } from "../../hooks/useAppStore";
 import { PIN_COLORS } from "../../theme/colors";
+import { useFollowCamera } from "./useFollowCamera";
 
 const STANDALONE_PIN = { canCluster: false, labelPriority: LABEL_PRIORITY.destination };
 const FINISH_PIN = {
@@ -26,7 +26,7 @@ const NEXT_POINT_PIN = {
 
 export function FollowMap({ nextPosition }: { nextPosition: LatLon | undefined }): ReactNode {
   const { t } = useTranslation();
-  const camera = useRiderCamera();
+  const camera = useFollowCamera();
   const lines = useFollowLines();
   const mapPins = useMapPins();
   const finish = useAppStore("following", ({ session }) => session?.route.end);

@@ -62,7 +62,7 @@ export function FollowScreen(): ReactNode {
 
   return (
     <PanelScreen
-      media={<FollowMap nextPosition={readout.nextPoint?.position} />}
+      media={<FollowMap nextPosition={readout.steeringTarget?.position} />}
       footer={<FollowButtons isFinished={readout.isFinished} />}
     >
       <FollowPanel readout={readout} />
