@@ -6,7 +6,7 @@ import {
   type MercatorExtent,
   type MercatorGrid,
 } from "./mercator";
-import { getCellWindow, listCells, type Cell, type PixelWindow } from "./pixelWindow";
+import { listCells, type Cell, type PixelWindow } from "./pixelWindow";
 
 export const TILE_SIZE_PX = 512;
 /** A phone shows the whole area near zoom 8, and the native maps never scale a tile down. */
