@@ -1,8 +1,9 @@
-import { expect, test, type Page, type Request } from "@playwright/test";
+import type { Page, Request } from "@playwright/test";
 import { startApiProcess, type ServerProcess } from "@slipface/api/test/support/apiProcess";
 import { startLoopbackNws, type LoopbackNws } from "@slipface/api/test/support/loopbackNws";
 import { offsetPosition } from "@slipface/shared/geo";
 import { buildShareLink } from "@slipface/shared/shareLinks";
+import { expect, test } from "../support/appFixture";
 
 const SPOT = { name: "Lunch bowl", lat: 32.99, lon: -115.07 };
 const COORDINATES = "32.99000, -115.07000";
@@ -43,7 +44,7 @@ test.afterAll(async () => {
 test.beforeEach(async ({ context }) => {
   externalRequests = [];
   await context.route(
-    (url) => url.hostname !== "127.0.0.1",
+    (url) => url.protocol === "https:",
     (route) => {
       externalRequests.push(route.request());
       return route.abort();
@@ -63,7 +64,10 @@ async function expectPinNameAndCoordinates(page: Page): Promise<void> {
 }
 
 test.describe("acceptance check 10, with location allowed", () => {
-  test.use({ permissions: ["geolocation"], geolocation: buildGeolocation(0, -2000) });
+  test.use({
+    permissions: ["geolocation", "clipboard-write"],
+    geolocation: buildGeolocation(0, -2000),
+  });
 
   test("shows the pin, the name, the distance and the bearing", async ({ page }) => {
     await page.goto(buildShareLink(api.baseUrl, SPOT));
@@ -72,6 +76,18 @@ test.describe("acceptance check 10, with location allowed", () => {
     await expect(page.getByText("1.2 mi")).toBeVisible();
     await expect(page.getByText("0° N", { exact: true })).toBeVisible();
     expect(externalRequests).toEqual([]);
+  });
+
+  test("opens the link that Share on a place produces", async ({ app, page }) => {
+    await app.openApp({ route: "/place/oldsmobile-hill" });
+    await app.pressButton("Share");
+    const [sharedMessage] = await app.readLog();
+    const { pathname, search } = new URL(sharedMessage.split("\n").at(-1));
+
+    await page.goto(api.baseUrl + pathname + search);
+
+    await expect(page.getByRole("heading", { name: "Oldsmobile Hill" })).toBeVisible();
+    await expect(page.getByText(/^\d\.\d mi$/)).toBeVisible();
   });
 
   test("updates the bearing when the viewer moves", async ({ page, context }) => {

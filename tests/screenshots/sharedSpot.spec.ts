@@ -1,9 +1,10 @@
 import { buildSharePath } from "@slipface/shared/shareLinks";
 import { defineScreen, defineState } from "../support/defineScreenshots";
 
-function openSpot(app, overrides = {}) {
+async function openSpot(app, overrides = {}) {
   const spot = { name: "Dani’s camp", lat: 32.968, lon: -115.118, ...overrides };
-  return app.openApp({ route: buildSharePath(spot), hasSampleData: true });
+  await app.openApp({ route: buildSharePath(spot), hasSampleData: true });
+  await app.expectText("Shared spot");
 }
 
 defineScreen("shared-spot", openSpot);

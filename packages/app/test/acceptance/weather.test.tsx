@@ -12,7 +12,7 @@ import {
 } from "../../../shared/test/weather/builders";
 import { createWeatherSource } from "../../src/device/weatherSource";
 import { setCamp } from "../../src/services/camp/campService";
-import { resolveShareRoute } from "../../src/services/sharing/resolveShareRoute";
+import { redirectSystemPath } from "../../app/+native-intent";
 import { OPEN_DUNES, START_TIME_MS } from "../support/positions";
 import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
@@ -217,7 +217,7 @@ describe("share links, offline", () => {
   test("show a name as typed", async () => {
     const name = `<b>"A&B"</b> #2 + %41 🌵`;
 
-    await openRoute(resolveShareRoute(buildAppLink({ ...SPOT, name })));
+    await openRoute(redirectSystemPath({ path: buildAppLink({ ...SPOT, name }) }));
 
     expect(screen.getByRole("heading", { name })).toBeVisible();
   });

@@ -6,8 +6,6 @@ export const sharing = {
   setCamp: "Set as camp",
   isCamp: "Your camp",
   replaceCampMessage: "Camp moves to this spot. You can restore the old one from Your camp.",
-  outsideTitle: "Outside the map",
-  outsideMessage: "This spot isn’t in the Imperial Sand Dunes. Distance and direction still work.",
   invalidTitle: "This link doesn’t work",
   invalidMessage:
     "{{cause}} The link may have been cut off. Ask the sender to share the spot again.",

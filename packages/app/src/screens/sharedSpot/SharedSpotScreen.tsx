@@ -21,10 +21,8 @@ function useRouteQuery(): URLSearchParams {
 /** Opens a share link. The link holds the whole spot, so this needs no signal. */
 export function SharedSpotScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery();
-  const spot = parseShareQuery(query);
-  // The key recenters the map when a second link arrives.
-  if (spot.success) return <SpotDetail key={query.toString()} spot={spot.data} />;
+  const spot = parseShareQuery(useRouteQuery());
+  if (spot.success) return <SpotDetail spot={spot.data} />;
   return (
     <Screen title={t("sharing.title")}>
       <EmptyState

@@ -14,6 +14,19 @@ function isSamePosition(first: LatLon, second: LatLon): boolean {
   return formatDecimalDegrees(first) === formatDecimalDegrees(second);
 }
 
+interface OneTimeButtonProps {
+  label: string;
+  isDone: boolean;
+  onPress: () => void;
+}
+
+function OneTimeButton({ isDone, ...buttonProps }: OneTimeButtonProps): ReactNode {
+  const icon = isDone ? "check" : undefined;
+  return (
+    <Button variant="secondary" size="regular" icon={icon} isDisabled={isDone} {...buttonProps} />
+  );
+}
+
 function SaveWaypointButton({ spot }: { spot: SharedSpot }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
@@ -21,12 +34,9 @@ function SaveWaypointButton({ spot }: { spot: SharedSpot }): ReactNode {
     waypoints.some((waypoint) => isSamePosition(waypoint, spot)),
   );
   return (
-    <Button
-      variant="secondary"
-      size="regular"
-      icon={isSaved ? "check" : "map-marker-plus-outline"}
+    <OneTimeButton
       label={t(isSaved ? "sharing.savedWaypoint" : "sharing.saveWaypoint")}
-      isDisabled={isSaved}
+      isDone={isSaved}
       onPress={() => saveSpotAsWaypoint(services, spot)}
     />
   );
@@ -40,12 +50,9 @@ function SetCampButton({ spot }: { spot: SharedSpot }): ReactNode {
   const isCamp = camp !== null && isSamePosition(camp, spot);
   return (
     <>
-      <Button
-        variant="secondary"
-        size="regular"
-        icon={isCamp ? "check" : "flag-outline"}
+      <OneTimeButton
         label={t(isCamp ? "sharing.isCamp" : "sharing.setCamp")}
-        isDisabled={isCamp}
+        isDone={isCamp}
         onPress={camp ? () => setIsConfirming(true) : () => setCamp(services, spot)}
       />
       {isConfirming && (

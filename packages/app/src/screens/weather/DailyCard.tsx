@@ -14,7 +14,7 @@ import { STRONG_WIND_MPH, useWindFormatter } from "./useWindFormatter";
 import { countDaysFromToday, formatWeekday } from "./weatherTimes";
 
 /** In points, at the default text size. */
-const COLUMN_WIDTHS = { day: 52, temperature: 32, wind: 54 };
+const COLUMN_WIDTHS = { day: 52, temperature: 32, wind: 58 };
 
 interface RangeBarProps {
   day: DailyForecast;
