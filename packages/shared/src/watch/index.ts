@@ -1,0 +1,3 @@
+export * from "./phoneContext";
+export * from "./watchCatalog";
+export * from "./watchMessage";
