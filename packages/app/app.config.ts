@@ -98,6 +98,7 @@ const config: ExpoConfig = {
     ["./plugins/withSharedLinks", { shareBaseUrl: appConfig.shareBaseUrl }],
     ["./plugins/withSurfaces", { appId: APP_ID, color: BRAND_COLOR }],
     "./plugins/withTrackFiles",
+    "./plugins/withWatchApp",
   ],
   // Compiles app-intents/ into the iOS app target.
   experiments: { inlineModules: { watchedDirectories: ["app-intents"] } },

@@ -23,7 +23,8 @@ const platformProjects = ["ios", "android"].map((platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
-  testPathIgnorePatterns: ["/test/(native|services)/"],
+  // A file named *.ios.test.* or *.android.test.* runs on that platform only.
+  testPathIgnorePatterns: ["/test/(native|services)/", `\\.(?!${platform})(ios|android)\\.test\\.`],
   modulePathIgnorePatterns: ["<rootDir>/(ios|android|dist|\\.cache)/"],
   resolver: "react-native-reanimated/jest/resolver",
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],

@@ -14,6 +14,7 @@ import { rideTrackFile } from "../simulator/rideTrackFile";
 import type { SimulatorState } from "../simulator/simulatorStore";
 import { ControlGroup, type Control } from "./ControlGroup";
 import { ExternalActionControls } from "./ExternalActionControls";
+import { WatchControls } from "./WatchControls";
 
 export function SimulatorPanel({
   simulator,
@@ -115,6 +116,7 @@ export function SimulatorPanel({
         controls={buildChoices("permissionAnswer", ["granted", "denied"])}
       />
       <ExternalActionControls services={services} />
+      <WatchControls simulator={simulator} />
       <Section title="Log">
         <Text selectable variant="caption" color="mutedText">
           {state.log.join("\n")}

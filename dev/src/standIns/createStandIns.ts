@@ -7,6 +7,7 @@ import { createCompassStandIn } from "./compass";
 import { createFileStandIn } from "./files";
 import { createPermissionStandIn } from "./permissions";
 import { createSurfaceStandIns } from "./surfaces";
+import { createWatchStandIn } from "./watch";
 import { createWeatherStandIns } from "./weather";
 
 export function createStandIns(simulator: Simulator, config: AppConfig): Devices {
@@ -30,6 +31,7 @@ export function createStandIns(simulator: Simulator, config: AppConfig): Devices
     files: createFileStandIn(),
     permissions: createPermissionStandIn(simulator),
     surfaces: createSurfaceStandIns(simulator),
+    watch: createWatchStandIn(appendLog),
     weather: createWeatherStandIns(simulator, config.apiBaseUrl),
     alertNotifier: {
       vibrate: () => logEffect("Vibration"),

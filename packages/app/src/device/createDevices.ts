@@ -11,6 +11,7 @@ import { permissions } from "./permissions";
 import { createSurfaceDevices } from "./surfaces/createSurfaceDevices";
 import { systemActions } from "./systemActions";
 import { systemClock } from "./systemClock";
+import { createWatchLink } from "./watchLink";
 import { createWeatherDevices } from "./weatherDevices";
 
 export function createDevices(config: AppConfig): Devices {
@@ -26,6 +27,7 @@ export function createDevices(config: AppConfig): Devices {
     permissions,
     surfaces: createSurfaceDevices(),
     system: systemActions,
+    watch: createWatchLink(systemClock),
     weather: createWeatherDevices(config.apiBaseUrl),
   };
 }

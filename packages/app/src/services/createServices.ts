@@ -12,6 +12,7 @@ import { loadSettings } from "./settings/settingsService";
 import { startSurfaces } from "./surfaces/surfaceService";
 import { loadTracks } from "./tracks/loadTracks";
 import type { ServiceDependencies, Services } from "./types";
+import { startWatchSync } from "./watch/startWatchSync";
 import { loadWaypoints } from "./waypoints/waypointService";
 import { loadWeather } from "./weather/loadWeather";
 
@@ -51,5 +52,6 @@ export async function createServices(dependencies: ServiceDependencies): Promise
 
   devices.location.setListener((fixes) => processFixes(services, fixes));
   await syncLocationMode(services);
+  await startWatchSync(services);
   return services;
 }

@@ -3,6 +3,7 @@ import type { Settings } from "@slipface/shared/schemas";
 import type { LocationAccess, LocationMode } from "../stores/locationStore";
 import type { SurfaceDevices } from "./surfaces/surfaceDevices";
 import type { FileDevice } from "./tracks/fileDevice";
+import type { WatchLink } from "./watch/watchLink";
 import type { WeatherDevices } from "./weather/weatherDevices";
 
 export type Unsubscribe = () => void;
@@ -97,5 +98,7 @@ export interface Devices {
   permissions: Permissions;
   surfaces: SurfaceDevices;
   system: SystemActions;
+  /** Null on a platform without a watch app. */
+  watch: WatchLink | null;
   weather: WeatherDevices;
 }

@@ -10,6 +10,7 @@ import { createSessionStore, type SessionState } from "./sessionStore";
 import { createSettingsStore } from "./settingsStore";
 import { createSurfaceStore, type SurfaceState } from "./surfaceStore";
 import { createTrackStore, type TrackState } from "./trackStore";
+import { createWatchStore, type WatchState } from "./watchStore";
 import { createWaypointStore, type WaypointState } from "./waypointStore";
 import { createWeatherStore, type WeatherState } from "./weatherStore";
 
@@ -24,6 +25,7 @@ export interface StoreStates {
   settings: Settings;
   surfaces: SurfaceState;
   tracks: TrackState;
+  watch: WatchState;
   waypoints: WaypointState;
   weather: WeatherState;
 }
@@ -42,6 +44,7 @@ export function createStores(): Stores {
     settings: createSettingsStore(),
     surfaces: createSurfaceStore(),
     tracks: createTrackStore(),
+    watch: createWatchStore(),
     waypoints: createWaypointStore(),
     weather: createWeatherStore(),
   };

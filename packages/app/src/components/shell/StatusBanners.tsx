@@ -11,6 +11,7 @@ import { clearWriteError } from "../../services/commitChanges";
 import { TONES } from "../../theme/colors";
 import { useOffTrackBanner } from "../following/useOffTrackBanner";
 import { useRecordingBanner } from "../recording/useRecordingBanner";
+import { useWatchBanner } from "../watch/useWatchBanner";
 import { StatusBanner, type StatusBannerContent } from "./StatusBanner";
 
 function useClosureBanner(): StatusBannerContent | null {
@@ -55,6 +56,7 @@ export function StatusBanners({ children }: { children: ReactNode }): ReactNode 
     useClosureBanner(),
     useOffTrackBanner(),
     useWriteErrorBanner(),
+    useWatchBanner(),
     useRecordingBanner(),
   ].filter((banner) => banner !== null);
   const [firstBanner] = banners;

@@ -14,6 +14,7 @@ import { sharing } from "./sharing";
 import { surfaces } from "./surfaces";
 import { tracks } from "./tracks";
 import { units } from "./units";
+import { watch } from "./watch";
 import { waypoints } from "./waypoints";
 import { weather } from "./weather";
 import { whereAmI } from "./whereAmI";
@@ -35,6 +36,7 @@ export const en = {
   surfaces,
   tracks,
   units,
+  watch,
   waypoints,
   weather,
   whereAmI,

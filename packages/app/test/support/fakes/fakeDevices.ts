@@ -69,6 +69,7 @@ export function createFakeDevices({ access, isActive }, previous) {
     permissions: previous?.permissions ?? createFakePermissions(access),
     surfaces: createFakeSurfaceDevices(),
     system: createAsyncMocks("shareText", "copyText", "openDialer"),
+    watch: null,
     weather: createFakeWeatherDevices(previous?.weather),
   };
 }
