@@ -14,6 +14,8 @@ import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+// expo-router installs Reanimated's mock, whose shared values lack the listeners that a swipeable row needs.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
 const FIXES = buildDuneRide(500);
 
