@@ -20,14 +20,14 @@ export function renderDuneScene(pinIconPathData: string): Html {
       role="img"
       aria-label="A map pin on a sand dune"
     >
-      <circle class="sun" cx="612" cy="236" r="46" />
+      <circle class="sun" cx="612" cy="262" r="38" />
       <path
         class="far"
         d="M0 420C70 400 120 352 190 338C250 372 330 412 430 408C540 404 610 372 680 330C720 362 760 380 800 390V800H0Z"
       />
       <path
         class="far-shade"
-        d="M190 338C250 372 330 412 430 408L250 480C190 430 226 384 190 338ZM680 330C720 362 760 380 800 390V580H720C620 480 722 410 680 330Z"
+        d="M190 338C244 368.6 314 404 400 408V480H250C190 430 226 384 190 338ZM680 330C720 362 760 380 800 390V580H720C620 480 722 410 680 330Z"
       />
       <path class="middle" d="M0 530C150 520 270 440 400 430C500 490 640 560 800 560V800H0Z" />
       <path
