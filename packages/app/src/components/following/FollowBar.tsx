@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAppStore } from "../../hooks/useAppStore";
 import { useFix } from "../../hooks/useFix";
 import { useFormatter } from "../../hooks/useFormatter";
 import { GuidanceBarFrame } from "../guidance/GuidanceBarFrame";
@@ -14,8 +15,12 @@ export function FollowBar(): ReactNode {
   const { formatDistance } = useFormatter();
   const { isStale } = useFix();
   const readout = useFollowReadout();
-  const finishedText = readout?.isFinished ? t(`following.finished.${readout.direction}`) : null;
-  // The Map tab stays mounted below the other screens, so this announces the finish on all of them.
+  // This subscription outlasts focus, so the finish is announced on every screen above the Map tab.
+  const finishedText = useAppStore("following", ({ session }) =>
+    session && session.progress.state.finishedAtMs !== null
+      ? t(`following.finished.${session.progress.direction}`)
+      : null,
+  );
   useAnnouncement(finishedText);
   if (!readout) return null;
 

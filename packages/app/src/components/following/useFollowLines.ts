@@ -1,6 +1,6 @@
 import type { MapLine } from "@slipface/map";
 import { useMemo } from "react";
-import { useAppStore } from "../../hooks/useAppStore";
+import { useAppStore, useAppStoreWhileFocused } from "../../hooks/useAppStore";
 import { buildFollowLines } from "./buildFollowLines";
 import { useFollowReadout } from "./useFollowReadout";
 
@@ -10,7 +10,7 @@ export function useFollowLines(): readonly MapLine[] {
   const completedM = readout?.completedM ?? 0;
   const returnPosition = readout?.returnPoint?.position;
   const route = useAppStore("following", ({ session }) => session?.route);
-  const fix = useAppStore("location", (location) => returnPosition && location.fix);
+  const fix = useAppStoreWhileFocused("location", (location) => returnPosition && location.fix);
 
   const routeLines = useMemo(
     () => (route ? buildFollowLines(route, completedM) : []),

@@ -7,10 +7,15 @@ import { GpsPill } from "../../components/location/GpsPill";
 import { LocationAccessNotice } from "../../components/location/LocationAccessNotice";
 import { Notice, Pill, PillRow, ProgressBar, Text } from "../../components/ui";
 import { useHeading } from "../../hooks/useHeading";
+import { useLayout } from "../../hooks/useLayout";
 import { OverlayFontScale } from "../../providers/ThemeProvider";
 import type { FollowReadout } from "../../services/following/selectFollowReadout";
 import { SPACING } from "../../theme/tokens";
 import { FollowFigures } from "./FollowFigures";
+
+/** Below this width, in points, the GPS pill wraps under the title. */
+const MIN_TITLE_WIDTH = 160;
+const DISC_SIZE = { phone: 72, tablet: 240 };
 
 /** Says so when the arrow is not relative to the direction that the rider faces now. */
 function HeadingWarning(): ReactNode {
@@ -26,6 +31,8 @@ function HeadingWarning(): ReactNode {
 
 export function FollowPanel({ readout }: { readout: FollowReadout }): ReactNode {
   const { t } = useTranslation();
+  const { isWide, isShort } = useLayout();
+  const isTablet = isWide && !isShort;
   const { name, direction, completedM, remainingM, steeringTarget, isFinished, isOnGap } = readout;
   return (
     <OverlayFontScale>
@@ -40,8 +47,13 @@ export function FollowPanel({ readout }: { readout: FollowReadout }): ReactNode 
         </View>
         <GpsPill />
       </View>
+      {isTablet && (
+        <View style={styles.tabletDisc}>
+          <FollowDisc readout={readout} size={DISC_SIZE.tablet} />
+        </View>
+      )}
       <View style={styles.readout}>
-        <FollowDisc readout={readout} size={72} />
+        {!isTablet && <FollowDisc readout={readout} size={DISC_SIZE.phone} />}
         <View style={styles.fill}>
           {isFinished ? (
             <>
@@ -70,12 +82,10 @@ export function FollowPanel({ readout }: { readout: FollowReadout }): ReactNode 
   );
 }
 
-/** Below this width, in points, the GPS pill wraps under the title. */
-const MIN_TITLE_WIDTH = 160;
-
 const styles = StyleSheet.create({
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
   readout: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  tabletDisc: { alignItems: "center", paddingVertical: SPACING.xxl },
   fill: { flex: 1 },
 });
