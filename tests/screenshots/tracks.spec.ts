@@ -52,14 +52,23 @@ async function dragLeft(app, locator, distance) {
   await app.page.mouse.move(x + width / 2 - distance, y + height / 2, { steps: 8 });
 }
 
+async function swipeFirstTrack(app) {
+  await openTracks(app);
+  await dragLeft(app, app.page.getByText("Morning bowl run"), 120);
+  await app.page.mouse.up();
+}
+
 defineScreen("tracks", openTracks);
 
 defineScreen("tracks-empty", (app) => app.openApp({ route: "/tracks" }));
 
-defineState("tracks-swiped", async (app) => {
-  await openTracks(app);
-  await dragLeft(app, app.page.getByText("Sunset ride"), 120);
-  await app.page.mouse.up();
+defineState("tracks-swiped", swipeFirstTrack);
+
+defineState("tracks-deleted", async (app) => {
+  await swipeFirstTrack(app);
+  await app.page.getByText("Delete").first().click();
+  await app.pressButton("Delete");
+  await app.expectText("Track deleted");
 });
 
 defineState("tracks-import-confirm", (app) =>

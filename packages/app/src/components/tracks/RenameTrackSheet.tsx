@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../hooks/useServices";
 import { renameTrack } from "../../services/tracks/trackService";
-import { Button, ConfirmDialog, Notice, Sheet } from "../ui";
+import { Button, FormSheet } from "../ui";
 import { TrackNameField, useTrackNameForm } from "./TrackNameField";
 
 export function RenameTrackSheet({
@@ -15,7 +15,6 @@ export function RenameTrackSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { control, handleSubmit, formState } = useTrackNameForm(track.name);
 
@@ -25,24 +24,14 @@ export function RenameTrackSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t("tracks.rename.title")}
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      isDirty={formState.isDirty}
+      hasSaveFailed={hasSaveFailed}
+      onClose={onClose}
     >
       <TrackNameField autoFocus control={control} onSubmit={() => void submitForm()} />
-      {hasSaveFailed && <Notice isAlert tone="dangerTint" title={t("tracks.rename.failed")} />}
       <Button label={t("common.save")} onPress={() => void submitForm()} />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          isDestructive
-          title={t("tracks.rename.discardTitle")}
-          message={t("tracks.rename.discardMessage", { name: track.name })}
-          confirmLabel={t("tracks.rename.discard")}
-          cancelLabel={t("tracks.rename.keepEditing")}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

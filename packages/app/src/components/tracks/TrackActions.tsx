@@ -43,6 +43,7 @@ export function TrackActions({
         <ListRow
           leading={<Icon name="pencil-outline" />}
           title={t("tracks.actions.rename")}
+          accessibilityLabel={t("tracks.actions.rename")}
           onPress={() => setStep("rename")}
         />
         <ListRow
@@ -57,6 +58,7 @@ export function TrackActions({
         <ListRow
           leading={<Icon name="trash-can-outline" color="danger" />}
           title={t("common.delete")}
+          accessibilityLabel={t("common.delete")}
           titleColor="danger"
           onPress={() => setStep("delete")}
         />

@@ -8,12 +8,25 @@ import { useMapCamera } from "../../components/map/useMapCamera";
 import { useMapPins } from "../../components/map/useMapPins";
 import { PIN_COLORS } from "../../theme/colors";
 
+// Fractions of the track's extent. They keep its ends clear of the buttons, most of which are at the right.
+const MARGIN_RATIO = 0.12;
+const EAST_MARGIN_RATIO = 0.28;
+
 interface TrackMapProps {
   outline: readonly LatLon[];
   trackLines: readonly TrackLine[];
   bounds: Bounds;
   /** The position selected in the elevation chart. */
   cursor: LatLon | null;
+}
+
+function addMargins({ west, south, east, north }: Bounds): Bounds {
+  return {
+    west: west - MARGIN_RATIO * (east - west),
+    south: south - MARGIN_RATIO * (north - south),
+    east: east + EAST_MARGIN_RATIO * (east - west),
+    north: north + MARGIN_RATIO * (north - south),
+  };
 }
 
 /** Returns a dot at `position`, or no pin if there is none. */
@@ -40,7 +53,7 @@ function buildDotPins(
 
 export function TrackMap({ outline, trackLines, bounds, cursor }: TrackMapProps): ReactNode {
   const { t } = useTranslation();
-  const camera = useMapCamera({ bounds });
+  const camera = useMapCamera({ bounds: addMargins(bounds) });
   const mapPins = useMapPins();
   const lines = useMemo(
     () =>

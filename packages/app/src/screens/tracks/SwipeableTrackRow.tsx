@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -35,11 +35,12 @@ function DeleteAction({ onPress }: { onPress: () => void }): ReactNode {
 
 export function SwipeableTrackRow({ track, onAction }: SwipeableTrackRowProps): ReactNode {
   const { t } = useTranslation();
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
-      // The list recycles rows; the key keeps an open row from reappearing under another track.
-      key={track.id}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.row}
       childrenContainerStyle={styles.card}
       renderRightActions={(_progress, _translation, swipeable) => (
@@ -53,6 +54,7 @@ export function SwipeableTrackRow({ track, onAction }: SwipeableTrackRowProps): 
     >
       <TrackCard
         track={track}
+        isDisabled={isSwiped}
         trailing={
           <IconButton
             icon="dots-vertical"
@@ -75,7 +77,9 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     minWidth: 88,
     marginLeft: -SPACING.sm,
-    marginRight: SPACING.lg,
+    // One point inside the card's edge, or red would show through its antialiased corners.
+    marginRight: SPACING.lg + 1,
+    marginVertical: 1,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.card,
   },

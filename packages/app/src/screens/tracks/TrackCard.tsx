@@ -13,14 +13,15 @@ import { SPACING } from "../../theme/tokens";
 
 const THUMBNAIL_SIZE = 72;
 
-/** A track's thumbnail, name, date, distance and source. A press opens Track Detail. */
-export function TrackCard({
-  track,
-  trailing,
-}: {
+interface TrackCardProps {
   track: ListedTrack;
   trailing?: ReactNode;
-}): ReactNode {
+  /** Set during a swipe, so that lifting the finger does not open the track. */
+  isDisabled?: boolean;
+}
+
+/** A track's thumbnail, name, date, distance and source. A press opens Track Detail. */
+export function TrackCard({ track, trailing, isDisabled = false }: TrackCardProps): ReactNode {
   const { t } = useTranslation();
   const { hasLargeText } = useLayout();
   const distance = useFormatter().formatDistance(track.distanceM);
@@ -31,6 +32,7 @@ export function TrackCard({
         aria-label={[track.name, date, distance.spoken, t(`tracks.sources.${track.source}`)].join(
           ", ",
         )}
+        disabled={isDisabled}
         onPress={() => router.navigate(`/track/${track.id}`)}
         style={styles.content}
       >

@@ -55,6 +55,8 @@ export function TrackList({ tracks }: { tracks: readonly ListedTrack[] }): React
             <MonthHeader {...item} />
           ) : (
             <SwipeableTrackRow
+              // The list recycles rows; the key keeps a swiped row from reappearing under another track.
+              key={item.track.id}
               track={item.track}
               onAction={(initialStep) => setAction({ track: item.track, initialStep })}
             />
