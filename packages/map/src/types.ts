@@ -76,6 +76,8 @@ export interface MapViewHandle {
 export interface MapStrings {
   /** Drawn below each closure's name. */
   closureCaption: string;
+  /** Captions that replace `closureCaption`, by closure id. */
+  closureCaptionsById?: Readonly<Record<string, string>>;
   /** Spoken after a cluster's count. */
   clusterSuffix: string;
   rider: string;

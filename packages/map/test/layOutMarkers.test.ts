@@ -65,6 +65,35 @@ describe("pins", () => {
     expect(createLayout({ pins: [...neighbors, camp] }).pins).toEqual([camp]);
   });
 
+  test("gives pins that share a position a touch target each once their cluster expands", () => {
+    const pins = ["Glamis", "Store", "Vendor Row"].map((name) => buildPin(name, ORIGIN));
+    const pose = { ...POSE, zoom: createLayout({ pins }).clusters[0].expansionZoom };
+
+    const layout = createLayout({ pins }, pose);
+
+    const offsetsY = layout.pins.map((pin) => getScreenPoint(pin, pose).y - VIEWPORT.height / 2);
+    expect(offsetsY.map(Math.round)).toEqual([0, 72, -72]);
+  });
+
+  test("keeps the position of the pin with the highest priority when spreading", () => {
+    const camp = buildPin("Your camp", ORIGIN, { labelPriority: 1 });
+
+    const layout = createLayout({ pins: [buildPin("Pad 1", ORIGIN), camp] }, { ...POSE, zoom: 16 });
+
+    expect(layout.pins).toContain(camp);
+  });
+
+  test("labels a pin that cannot cluster when it lies on a larger cluster", () => {
+    const clusteredPins = Array.from({ length: 10 }, (_, index) =>
+      buildPin(`Wash ${index}`, ORIGIN),
+    );
+    const destination = buildPin("Glamis", ORIGIN, { canCluster: false });
+
+    const { labels } = createLayout({ pins: [...clusteredPins, destination] });
+
+    expect(labels).toMatchObject([{ featureId: "Glamis" }]);
+  });
+
   test("omits pins far outside the view", () => {
     expect(createLayout({ pins: [buildPin("Buttercup", buildPosition(20_000, 0))] }).pins).toEqual(
       [],

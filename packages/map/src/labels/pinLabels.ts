@@ -16,6 +16,16 @@ function getPinText(pin: MapPin): LabelText {
   return text;
 }
 
+/** A pin that cannot cluster may overlap other markers, so its label may also sit beyond them. */
+function listLabelOffsets(pin: MapPin, text: LabelText): number[] {
+  const extraDistances = pin.canCluster
+    ? [0]
+    : [0, PIN_DIAMETER / 4, PIN_DIAMETER / 2, PIN_DIAMETER];
+  return extraDistances
+    .map((extraDistance) => LABEL_EDGE_OFFSET + text.height / 2 + extraDistance)
+    .flatMap((distance) => [distance, -distance]);
+}
+
 /** In order of priority, places each name below its pin, or else above it, or else omits it. */
 export function placePinLabels(pins: readonly MapPin[], space: LabelSpace): MapLabel[] {
   const rankedPins = pins
@@ -25,9 +35,8 @@ export function placePinLabels(pins: readonly MapPin[], space: LabelSpace): MapL
   const labels: MapLabel[] = [];
   for (const pin of rankedPins) {
     const text = getPinText(pin);
-    const distance = LABEL_EDGE_OFFSET + text.height / 2;
     const { x, y } = space.convertToScreen(projectPosition(pin));
-    for (const offsetY of [distance, -distance]) {
+    for (const offsetY of listLabelOffsets(pin, text)) {
       if (space.claimRectangle(createRectangle({ x, y: y + offsetY }, text))) {
         labels.push({ lat: pin.lat, lon: pin.lon, featureId: pin.id, kind: "pin", text, offsetY });
         break;

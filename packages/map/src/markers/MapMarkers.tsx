@@ -33,6 +33,7 @@ export function MapMarkers({ Anchor, camera, mapProps }: MapMarkersProps): React
         roads={roads}
         isDimmed={isDimmed}
         closureCaption={strings.closureCaption}
+        closureCaptionsById={strings.closureCaptionsById}
         clusterSuffix={strings.clusterSuffix}
         onPinPress={onPinPress}
       />
@@ -58,11 +59,22 @@ interface FeatureMarkersProps
 
 /** The markers that do not depend on the rider. */
 const FeatureMarkers = memo(function FeatureMarkers(props: FeatureMarkersProps): ReactElement {
-  const { Anchor, camera, closureCaption, clusterSuffix, isDimmed, onPinPress } = props;
+  const {
+    Anchor,
+    camera,
+    closureCaption,
+    closureCaptionsById,
+    clusterSuffix,
+    isDimmed,
+    onPinPress,
+  } = props;
   const queryPins = useMemo(() => indexPins(props.pins), [props.pins]);
   const closures = useMemo(
-    () => props.closures.map((closure) => projectClosure(closure, closureCaption)),
-    [props.closures, closureCaption],
+    () =>
+      props.closures.map((closure) =>
+        projectClosure(closure, closureCaptionsById?.[closure.id] ?? closureCaption),
+      ),
+    [props.closures, closureCaption, closureCaptionsById],
   );
   const roads = useMemo(() => props.roads.map(projectRoad), [props.roads]);
   const layout = layOutMarkers({ queryPins, closures, roads }, camera.layoutPose, camera.viewport);

@@ -3,6 +3,7 @@ import Supercluster from "supercluster";
 import { ZOOM_TOLERANCE } from "../camera/poses";
 import { TILE_SIZE } from "../camera/projection";
 import type { MapPin } from "../types";
+import { spreadPins } from "./spreadPins";
 
 const CLUSTER_RADIUS = 38;
 const MAX_CLUSTER_ZOOM = 15;
@@ -54,11 +55,12 @@ export function indexPins(allPins: readonly MapPin[]): QueryPins {
   return ({ west, south, east, north }, zoom) => {
     const pins = [...standalonePins];
     const clusters: PinCluster[] = [];
-    const features = index.getClusters([west, south, east, north], zoom + ZOOM_TOLERANCE);
+    const zoomLevel = Math.floor(zoom + ZOOM_TOLERANCE);
+    const features = index.getClusters([west, south, east, north], zoomLevel);
     for (const { properties, geometry } of features) {
       if ("pin" in properties) pins.push(properties.pin);
       else clusters.push(createCluster(properties.cluster_id, geometry.coordinates));
     }
-    return { pins, clusters };
+    return { pins: zoomLevel > MAX_CLUSTER_ZOOM ? spreadPins(pins, zoom) : pins, clusters };
   };
 }

@@ -33,7 +33,10 @@ function computeMarkerBounds(pose: CameraPose, { width, height }: Viewport): Bou
   ]);
 }
 
-/** Clusters the pins, then gives the remaining room to closure, pin and road labels, in that order. */
+/**
+ * Clusters the pins, then gives the remaining room to the labels of pins that cannot cluster (camp
+ * and the destination), closures, other pins and roads, in that order.
+ */
 export function layOutMarkers(
   sources: MarkerSources,
   pose: CameraPose,
@@ -49,9 +52,12 @@ export function layOutMarkers(
   for (const pin of pins) occupyDisc(pin, getPinDiameter(pin));
   for (const cluster of clusters) occupyDisc(cluster, getClusterDiameter(cluster.pinCount));
 
+  const standalonePins = pins.filter((pin) => !pin.canCluster);
+  const otherPins = pins.filter((pin) => pin.canCluster);
   const labels = [
+    ...placePinLabels(standalonePins, space),
     ...sources.closures.map((closure) => placeClosureLabel(closure, space)),
-    ...placePinLabels(pins, space),
+    ...placePinLabels(otherPins, space),
     ...sources.roads.map((road) => placeRoadLabel(road, space)),
   ];
   return { pins, clusters, labels: labels.filter((label) => label !== null) };

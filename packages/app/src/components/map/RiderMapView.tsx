@@ -22,6 +22,7 @@ export function RiderMapView(mapProps: RiderMapViewProps): ReactNode {
   const strings = useMemo(
     () => ({
       closureCaption: t("closures.caption"),
+      closureCaptionsById: { mexico: t("closures.borderCaption") },
       clusterSuffix: t("map.clusterSuffix"),
       rider: t("map.rider"),
     }),
