@@ -36,6 +36,17 @@ function resolveIsInside(rings: EdgeIndex, fix: LocationFix, wasInside: boolean)
   return isNearEdge(rings, fix, fix.accuracyM) ? wasInside : isInside;
 }
 
+/** Absolute differences keep a backward clock step from suppressing alerts. */
+function isVisitExpired(visit: ClosureVisit, timeMs: number): boolean {
+  return Math.abs(timeMs - visit.updatedAtMs) > VISIT_EXPIRY_MS;
+}
+
+export function removeExpiredVisits(state: ClosureAlertState, nowMs: number): ClosureAlertState {
+  return Object.fromEntries(
+    Object.entries(state).filter(([, visit]) => !isVisitExpired(visit, nowMs)),
+  );
+}
+
 /** Advances a visit. Null means that the visit is over and the closure may alert again. */
 function advanceVisit(
   rings: EdgeIndex,
@@ -43,8 +54,7 @@ function advanceVisit(
   fix: LocationFix,
   isInside: boolean,
 ): ClosureVisit | null {
-  // Absolute differences keep a backward clock step from suppressing alerts.
-  if (Math.abs(fix.t - visit.updatedAtMs) > VISIT_EXPIRY_MS) return null;
+  if (isVisitExpired(visit, fix.t)) return null;
   const isDebounced = Math.abs(fix.t - visit.alertedAtMs) < CLOSURE_ALERT_DEBOUNCE_MS;
 
   const isClearOfEdge = !isNearEdge(rings, fix, Math.max(EDGE_HYSTERESIS_M, fix.accuracyM));

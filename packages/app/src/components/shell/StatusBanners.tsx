@@ -1,3 +1,4 @@
+import { isFixStale } from "@slipface/shared/location";
 import { StatusBar } from "expo-status-bar";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,8 +18,13 @@ import { StatusBanner, type StatusBannerContent } from "./StatusBanner";
 function useClosureBanner(): StatusBannerContent | null {
   const { t } = useTranslation();
   const closureNames = useAppStore("closures", selectEnteredClosureNames);
+  const fix = useAppStore("location", (location) => (closureNames === null ? null : location.fix));
+  const isFixCurrent = useAppStore(
+    "session",
+    ({ nowMs }) => fix !== null && !isFixStale(fix, nowMs),
+  );
   if (closureNames === null) return null;
-  const title = t("closures.inside");
+  const title = t(isFixCurrent ? "closures.inside" : "closures.lastFixInside");
   return {
     id: "closure",
     tone: "closure",

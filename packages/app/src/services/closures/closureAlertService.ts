@@ -1,5 +1,9 @@
 import { CLOSURES } from "@slipface/catalog";
-import { reduceClosureAlerts, type ClosureArea } from "@slipface/shared/closures";
+import {
+  reduceClosureAlerts,
+  removeExpiredVisits,
+  type ClosureArea,
+} from "@slipface/shared/closures";
 import type { LocationFix } from "@slipface/shared/location";
 import { closureAlertDocument } from "../../db/closureAlertRepository";
 import type { ClosureState } from "../../stores/closureStore";
@@ -7,8 +11,9 @@ import type { FixUpdate } from "../location/fixUpdate";
 import type { Services } from "../types";
 import { AREA_INDEX, joinFeatureNames } from "./areaIndex";
 
-export function loadClosureAlerts({ database, stores }: Services): void {
-  stores.closures.setState({ visits: closureAlertDocument.read(database) ?? {} });
+export function loadClosureAlerts({ database, devices, stores }: Services): void {
+  const storedVisits = closureAlertDocument.read(database) ?? {};
+  stores.closures.setState({ visits: removeExpiredVisits(storedVisits, devices.clock.getNowMs()) });
 }
 
 /** Returns the names of the closures that the rider is inside, or null if there are none. */
