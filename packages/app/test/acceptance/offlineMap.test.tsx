@@ -1,8 +1,9 @@
 import { CLOSURES, PLACES } from "@slipface/catalog";
 import { offsetPosition } from "@slipface/shared/geo";
-import { screen } from "@testing-library/react-native";
+import { HOUR_MS } from "@slipface/shared/units";
+import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { saveCamp } from "../../src/services/camp/campService";
+import { markCamp, saveCamp } from "../../src/services/camp/campService";
 import { fakeMapHandle } from "../support/fakes/FakeMapView";
 import { INSIDE_WILDERNESS, OPEN_DUNES } from "../support/positions";
 import { getMapProps, renderApp } from "../support/renderApp";
@@ -118,6 +119,19 @@ describe("map", () => {
     expect(getMapProps().cameraMode).toBe("courseUp");
   });
 
+  test("returns to the map when Retry is pressed after a render error", async () => {
+    const { phone, app } = await openMap();
+    const waypointStore = phone.services.stores.waypoints;
+    // React logs the error that the boundary catches.
+    console.error.mockImplementation(() => {});
+    await act(() => waypointStore.setState({ waypoints: null }));
+    await act(() => waypointStore.setState({ waypoints: [] }));
+
+    await app.pressButton("Retry");
+
+    expect(screen.getByRole("button", { name: "Mark Camp" })).toBeOnTheScreen();
+  });
+
   test("offers the map from an unknown route", async () => {
     const app = await renderApp(await createTestPhone(), { initialUrl: "/no-such-route" });
 
@@ -168,6 +182,17 @@ describe("Mark Camp", () => {
     await app.pressButton("Mark Camp");
 
     expect(screen.getByRole("heading", { name: "Location is not allowed" })).toBeOnTheScreen();
+  });
+
+  test("holds a dialog back while a sheet is open, and shows it afterward", async () => {
+    const { phone, app } = await openMap({ access: "denied" });
+    await app.pressButton("Legend");
+    await act(() => markCamp(phone.services));
+    expect(screen.queryByRole("button", { name: "Not now" })).toBeNull();
+
+    await app.pressButton("Close");
+
+    expect(screen.getByRole("button", { name: "Not now" })).toBeOnTheScreen();
   });
 
   test("shows the storage banner when the write fails", async () => {
@@ -294,6 +319,26 @@ describe("closure entry", () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       "You are in a closed area: North Algodones Dunes Wilderness",
     );
+  });
+
+  test("says that the banner rests on the last fix once that is stale", async () => {
+    const { app } = await openMap();
+    await app.deliverFix(INSIDE_WILDERNESS);
+
+    await app.advanceTime(45_000);
+
+    expect(screen.getByText("Last fix was in a closed area")).toBeOnTheScreen();
+  });
+
+  test("shows no banner after a relaunch the next day without a fix", async () => {
+    const { app } = await openMap();
+    await app.deliverFix(INSIDE_WILDERNESS);
+    await app.setIsActive(false);
+    await app.advanceTime(24 * HOUR_MS);
+
+    await app.relaunchApp();
+
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 
   test("removes the banner on exit", async () => {
