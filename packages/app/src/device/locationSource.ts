@@ -39,6 +39,11 @@ export function createLocationSource(): LocationSource {
   let subscription: Location.LocationSubscription | null = null;
   let hasStartedTask = false;
 
+  // The rider can revoke and grant access again while the app is inactive, which may end the updates.
+  lifecycle.subscribe((isActive) => {
+    if (!isActive) hasStartedTask = false;
+  });
+
   async function startTask(serviceText: NotificationText): Promise<void> {
     if (hasStartedTask) return;
     // Android cannot start the service from the background, so a headless start keeps the
@@ -60,8 +65,11 @@ export function createLocationSource(): LocationSource {
   }
 
   async function startSubscription(): Promise<void> {
-    subscription ??= await Location.watchPositionAsync(LOCATION_OPTIONS, (location) =>
-      fixListener?.(convertLocations([location], "subscription")),
+    subscription ??= await Location.watchPositionAsync(
+      LOCATION_OPTIONS,
+      (location) => fixListener?.(convertLocations([location], "subscription")),
+      // On iOS an error, such as revoked access, ends the stream. The next setMode subscribes again.
+      stopSubscription,
     );
   }
 

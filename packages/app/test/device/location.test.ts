@@ -121,6 +121,29 @@ describe("createLocationSource", () => {
     expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
   });
 
+  test("subscribes again after the subscription fails", async () => {
+    const source = createLocationSource();
+    await source.setMode("foreground", SERVICE_TEXT);
+    const [, , handleError] = Location.watchPositionAsync.mock.lastCall;
+
+    handleError("Location is unavailable");
+    await source.setMode("foreground", SERVICE_TEXT);
+
+    expect(Location.watchPositionAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test("restarts the task once after a return from the background", async () => {
+    const source = createLocationSource();
+    await source.setMode("background", SERVICE_TEXT);
+    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+    handleAppStateChange("background");
+    await source.setMode("background", SERVICE_TEXT);
+    await source.setMode("background", SERVICE_TEXT);
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+  });
+
   test("stops a task that an earlier process registered", async () => {
     Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
 

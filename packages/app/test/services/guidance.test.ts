@@ -1,5 +1,6 @@
 import { offsetPosition } from "@slipface/shared/geo";
 import { startGuidance, stopGuidance } from "../../src/services/guidance/guidanceService";
+import { refreshLocationAccessIfSilent } from "../../src/services/location/locationAccess";
 import { createWaypoint, deleteWaypoint } from "../../src/services/waypoints/waypointService";
 import { OPEN_DUNES } from "../support/positions";
 import { createTestPhone } from "../support/testPhone";
@@ -47,6 +48,19 @@ test("guides in the foreground when the system refuses the task", async () => {
 
   expect(getGuidance(phone).target).toEqual(TARGET);
   expect(phone.devices.location.mode).toBe("foreground");
+});
+
+test("restarts the task when revoked access is granted again", async () => {
+  const phone = await createGuidedPhone();
+  const modes = [];
+
+  for (const access of ["denied", "granted"]) {
+    phone.devices.permissions.state.location = access;
+    await refreshLocationAccessIfSilent(phone.services);
+    modes.push(phone.devices.location.mode);
+  }
+
+  expect(modes).toEqual(["off", "background"]);
 });
 
 test("starts on a full disk", async () => {
