@@ -2,7 +2,7 @@ import { selectHeading, type Heading } from "@slipface/shared/location";
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { retainCompass } from "../services/location/compassService";
-import { useAppStore } from "./useAppStore";
+import { useAppStoreWhileFocused } from "./useAppStore";
 import { useFix } from "./useFix";
 import { useServices } from "./useServices";
 
@@ -12,7 +12,7 @@ export function useHeading(): Heading | null {
   useFocusEffect(useCallback(() => retainCompass(services), [services]));
 
   const { fix, isStale } = useFix();
-  const compass = useAppStore("location", (location) => location.compass);
-  const lastCourseDeg = useAppStore("location", (location) => location.lastCourseDeg);
+  const compass = useAppStoreWhileFocused("location", (location) => location.compass);
+  const lastCourseDeg = useAppStoreWhileFocused("location", (location) => location.lastCourseDeg);
   return selectHeading({ fix: isStale ? null : fix, compass, lastCourseDeg });
 }

@@ -1,12 +1,14 @@
 import type { MapLine } from "@slipface/map";
 import { useMemo } from "react";
-import { useAppStore } from "../../hooks/useAppStore";
+import { useAppStoreWhileFocused } from "../../hooks/useAppStore";
 import { useDestination } from "../../hooks/useDestination";
 
 /** Returns the straight line from the rider to the destination, or no line without either. */
 export function useGuidanceLines(): readonly MapLine[] {
   const { lat, lon } = useDestination() ?? {};
-  const fix = useAppStore("location", (location) => (lat === undefined ? null : location.fix));
+  const fix = useAppStoreWhileFocused("location", (location) =>
+    lat === undefined ? null : location.fix,
+  );
   return useMemo(() => {
     if (!fix || lat === undefined || lon === undefined) return [];
     return [
