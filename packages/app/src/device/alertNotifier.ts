@@ -1,4 +1,3 @@
-import { isLowPowerModeEnabledAsync } from "expo-battery";
 import * as Haptics from "expo-haptics";
 import * as Notifications from "expo-notifications";
 import { Platform, Vibration } from "react-native";
@@ -34,9 +33,9 @@ export function createAlertNotifier(): AlertNotifier {
   let channelsPromise: Promise<void> | null = null;
   return {
     async vibrate() {
-      // iOS mutes haptics in Low Power Mode.
-      if (Platform.OS === "ios" && (await isLowPowerModeEnabledAsync())) Vibration.vibrate();
-      else await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+      await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+      // A haptic alone is too short to notice in a moving vehicle, and iOS mutes it in Low Power Mode.
+      Vibration.vibrate(VIBRATION_PATTERN_MS);
     },
     async showNotification({ id, title, body }, { shouldVibrate, delayS }) {
       await (channelsPromise ??= createAlertChannels());

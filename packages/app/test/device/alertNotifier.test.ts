@@ -1,10 +1,8 @@
-import { isLowPowerModeEnabledAsync } from "expo-battery";
 import * as Haptics from "expo-haptics";
 import * as Notifications from "expo-notifications";
 import { Platform, Vibration } from "react-native";
 import { createAlertNotifier } from "../../src/device/alertNotifier";
 
-jest.mock("expo-battery", () => ({ isLowPowerModeEnabledAsync: jest.fn() }));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   notificationAsync: jest.fn(),
@@ -19,20 +17,16 @@ jest.mock("expo-notifications", () => ({
 
 const ALERT = { id: "closure", title: "Title", body: "Body" };
 
-test("vibrates with the error haptic", async () => {
-  isLowPowerModeEnabledAsync.mockResolvedValue(false);
-
+test("plays the error haptic", async () => {
   await createAlertNotifier().vibrate();
 
   expect(Haptics.notificationAsync).toHaveBeenCalledWith("error");
 });
 
-test("uses the system vibration in Low Power Mode on iOS only", async () => {
-  isLowPowerModeEnabledAsync.mockResolvedValue(true);
-
+test("runs the system vibration for over a second", async () => {
   await createAlertNotifier().vibrate();
 
-  expect(Vibration.vibrate).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+  expect(Vibration.vibrate).toHaveBeenCalledWith([0, 500, 200, 500]);
 });
 
 test.each([
