@@ -16,6 +16,7 @@ import {
   writeTemporaryFile,
 } from "./support/files";
 import { GEO_KEYS, writeSurface } from "./support/geoTiff";
+import { encodeGeoTiffHeader } from "./support/geoTiffHeader";
 import { buildBounds, buildGrid } from "./support/terrain";
 
 jest.setTimeout(COMMAND_TIMEOUT_MS);
@@ -97,6 +98,13 @@ test("renders the picture of a place inside the bounds", async () => {
 test.each([
   ["is missing", path.join(createTemporaryDirectory(), "missing.tif"), "ENOENT"],
   ["is a directory", createTemporaryDirectory(), "the file is not a readable TIFF"],
+  [
+    "is one strip too large for memory",
+    writeTemporaryFile(
+      encodeGeoTiffHeader("float32", { grid: buildGrid({ sizePx: 6000 }), rowsPerStrip: 6000 }),
+    ),
+    "one strip holds 144 MB",
+  ],
   ["is empty", writeTemporaryFile(""), "the file is not a readable TIFF"],
   ["is text", writeTemporaryFile("<html>Not found</html>"), "the file is not a readable TIFF"],
   [

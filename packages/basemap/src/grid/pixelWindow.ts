@@ -30,20 +30,19 @@ export function expandWindow(window: PixelWindow, marginPx: number): PixelWindow
   };
 }
 
-export function getCellWindow({ column, row }: Cell, cellSizePx: number): PixelWindow {
-  return {
-    left: column * cellSizePx,
-    top: row * cellSizePx,
-    width: cellSizePx,
-    height: cellSizePx,
-  };
+export function getCellWindow({ column, row }: Cell, width: number, height = width): PixelWindow {
+  return { left: column * width, top: row * height, width, height };
 }
 
-/** Lists the cells that intersect `window`, row by row. */
-export function listCells({ left, top, width, height }: PixelWindow, cellSizePx: number): Cell[] {
+/** Lists the cells that intersect a window, row by row. */
+export function listCells(
+  { left, top, width, height }: PixelWindow,
+  cellWidth: number,
+  cellHeight = cellWidth,
+): Cell[] {
   const cells: Cell[] = [];
-  for (let row = Math.floor(top / cellSizePx); row * cellSizePx < top + height; row++) {
-    for (let column = Math.floor(left / cellSizePx); column * cellSizePx < left + width; column++) {
+  for (let row = Math.floor(top / cellHeight); row * cellHeight < top + height; row++) {
+    for (let column = Math.floor(left / cellWidth); column * cellWidth < left + width; column++) {
       cells.push({ column, row });
     }
   }

@@ -3,6 +3,7 @@ import { stat } from "node:fs/promises";
 import { inflateSync } from "node:zlib";
 
 const DEFLATE_COMPRESSION_CODES = [8, 32946];
+const MAX_STRIP_SIZE_MB = 100;
 
 /** Replaces the JavaScript inflate of geotiff.js with the faster native one. */
 class ZlibDecoder extends BaseDecoder {
@@ -29,6 +30,17 @@ async function assertComplete(image: GeoTIFFImage, fileSizeBytes: number): Promi
   }
 }
 
+/** Each worker holds a whole strip or tile in memory, and some writers store an image as one strip. */
+function assertStripSize(image: GeoTIFFImage): void {
+  const sizeMb = (image.getTileWidth() * image.getTileHeight() * image.getBytesPerPixel()) / 1e6;
+  if (sizeMb > MAX_STRIP_SIZE_MB) {
+    throw new Error(
+      `one strip holds ${Math.round(sizeMb)} MB, above the limit of ${MAX_STRIP_SIZE_MB} MB; ` +
+        "convert the file with gdal_translate -co TILED=YES",
+    );
+  }
+}
+
 /** Passes the first image of a complete TIFF file to `readImage`, then closes the file. */
 export async function readTiff<Result>(
   filePath: string,
@@ -40,6 +52,7 @@ export async function readTiff<Result>(
   });
   try {
     const image = await tiff.getImage();
+    assertStripSize(image);
     await assertComplete(image, size);
     return await readImage(image);
   } finally {

@@ -20,6 +20,7 @@ export interface GeoTiffLayout {
   grid: MercatorGrid;
   geoKeys?: Record<number, number>;
   nodata?: number;
+  rowsPerStrip?: number;
 }
 
 /**
@@ -28,21 +29,29 @@ export interface GeoTiffLayout {
  */
 export function encodeGeoTiffHeader(
   pixelType: "float32" | "rgb",
-  { grid, geoKeys = { [GEO_KEYS.projectedCrs]: 3857 }, nodata = NaN }: GeoTiffLayout,
+  {
+    grid,
+    geoKeys = { [GEO_KEYS.projectedCrs]: 3857 },
+    nodata = NaN,
+    rowsPerStrip = 32,
+  }: GeoTiffLayout,
 ): Buffer {
   const isFloat = pixelType === "float32";
   const bandCount = isFloat ? 1 : 3;
   const keys = Object.entries(geoKeys).map(([key, value]) => [Number(key), 0, 1, value]);
-  const header = Buffer.alloc(1024);
+  const stripCount = Math.ceil(grid.height / rowsPerStrip);
+  const stripRows = Uint32Array.from({ length: stripCount }, (_, index) => index * rowsPerStrip);
+  const rowSizeBytes = grid.width * (isFloat ? 4 : 3);
+  const header = Buffer.alloc(1024 + 8 * stripCount);
   const tags: [number, TagValues][] = [
     [256, Uint32Array.of(grid.width)], // ImageWidth
     [257, Uint32Array.of(grid.height)], // ImageLength
     [258, new Uint16Array(bandCount).fill(isFloat ? 32 : 8)], // BitsPerSample
     [262, Uint16Array.of(isFloat ? 1 : 2)], // PhotometricInterpretation
-    [273, Uint32Array.of(header.length)], // StripOffsets
+    [273, stripRows.map((row) => header.length + row * rowSizeBytes)], // StripOffsets
     [277, Uint16Array.of(bandCount)], // SamplesPerPixel
-    [278, Uint32Array.of(grid.height)], // RowsPerStrip
-    [279, Uint32Array.of(grid.width * grid.height * (isFloat ? 4 : 3))], // StripByteCounts
+    [278, Uint32Array.of(rowsPerStrip)], // RowsPerStrip
+    [279, stripRows.map((row) => Math.min(rowsPerStrip, grid.height - row) * rowSizeBytes)], // StripByteCounts
     [339, new Uint16Array(bandCount).fill(isFloat ? 3 : 1)], // SampleFormat
     [33550, Float64Array.of(grid.pixelSize, grid.pixelSize, 0)], // ModelPixelScale
     [33922, Float64Array.of(0, 0, 0, grid.minX, grid.maxY, 0)], // ModelTiepoint

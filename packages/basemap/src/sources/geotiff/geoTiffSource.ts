@@ -15,7 +15,9 @@ import { readTiff } from "../tiff";
 import type { Raster, RasterBlock, RasterKind, RasterSource, SourceMetadata } from "../types";
 import { readGeoreference } from "./readGeoreference";
 
-const BLOCK_SIZE_PX = 4 * CHUNK_SIZE_PX;
+/** Blocks are wide and low, because a file in strips is read in whole rows. */
+const BLOCK_WIDTH_PX = 16 * CHUNK_SIZE_PX;
+const BLOCK_HEIGHT_PX = CHUNK_SIZE_PX;
 /** Data beyond the bounds forms the horizon of the place pictures. */
 const PADDING_M = 25_000;
 const FEATHER_M: Record<RasterKind, number> = {
@@ -60,8 +62,11 @@ async function readSampleConversion(
 }
 
 function listBlocks(filePath: string, window: PixelWindow): RasterBlock[] {
-  return listCells(window, BLOCK_SIZE_PX)
-    .flatMap((cell) => intersectWindows(getCellWindow(cell, BLOCK_SIZE_PX), window) ?? [])
+  return listCells(window, BLOCK_WIDTH_PX, BLOCK_HEIGHT_PX)
+    .flatMap(
+      (cell) =>
+        intersectWindows(getCellWindow(cell, BLOCK_WIDTH_PX, BLOCK_HEIGHT_PX), window) ?? [],
+    )
     .map((blockWindow) => ({
       filePath,
       format: "tiff",
