@@ -17,6 +17,8 @@ import { SidePane } from "./SidePane";
 interface ScreenProps extends ScreenHeaderProps {
   /** False when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  /** True when `children` arranges itself in columns across a wide screen. */
+  isFullWidth?: boolean;
   refreshControl?: ScrollViewProps["refreshControl"];
   footer?: ReactNode;
   /** A map that is shown beside the content on a wide screen only. */
@@ -27,6 +29,7 @@ interface ScreenProps extends ScreenHeaderProps {
 /** A page with a title, content and optional pinned buttons. It handles safe areas and the keyboard. */
 export function Screen({
   isScrollable = true,
+  isFullWidth = false,
   refreshControl,
   footer,
   sideMap,
@@ -58,7 +61,7 @@ export function Screen({
             : { flex: 1, paddingRight: insets.right },
         ]}
       >
-        <View style={styles.column}>
+        <View style={isFullWidth ? styles.fill : styles.column}>
           <ScreenHeader {...headerProps} />
           {isScrollable ? (
             <ScrollView
