@@ -1,17 +1,7 @@
 import { defineConfig } from "@playwright/test";
-import which from "which";
+import { getLaunchOptions } from "./tests/support/launchOptions.mjs";
 
 const PORT = Number(process.env.E2E_PORT ?? 8091);
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
-      .map((name) => which.sync(name, { nothrow: true }))
-      .find(Boolean);
-  if (!executablePath) throw new Error("chromium is not on PATH; install it or set CHROMIUM_PATH");
-  return executablePath;
-}
 
 export default defineConfig({
   projects: [
@@ -28,11 +18,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 30_000,
-    // Without a GPU, plain software drawing is much cheaper than Chromium's emulated one.
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ["--disable-gpu", "--disable-software-rasterizer"],
-    },
+    launchOptions: getLaunchOptions(),
   },
   webServer: {
     command: `npm run start -w dev -- --port ${PORT}`,

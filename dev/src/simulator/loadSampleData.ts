@@ -1,16 +1,10 @@
-import { appendTrackPoints } from "@slipface/app/src/db/trackPointRepository";
-import { insertTrackRow } from "@slipface/app/src/db/trackRepository";
 import { saveCamp } from "@slipface/app/src/services/camp/campService";
-import { commitChanges } from "@slipface/app/src/services/commitChanges";
-import { loadTracks } from "@slipface/app/src/services/tracks/loadTracks";
 import type { Services } from "@slipface/app/src/services/types";
 import { createWaypoint } from "@slipface/app/src/services/waypoints/waypointService";
 import { offsetPosition } from "@slipface/shared/geo";
-import { computeRideStatistics } from "@slipface/shared/recording";
-import type { Track } from "@slipface/shared/schemas";
 import { DAY_MS, HOUR_MS } from "@slipface/shared/units";
 import { POSITION_PRESETS } from "./presets";
-import { generateSampleRide } from "./sampleRide";
+import { saveSampleTracks } from "./sampleTracks";
 
 const ORIGIN = POSITION_PRESETS["Open dunes"];
 
@@ -59,23 +53,6 @@ const SAMPLE_TRACKS = [
   },
 ] as const;
 
-function buildSampleTrack(
-  { ageMs, durationS, directionRad, ...identity }: (typeof SAMPLE_TRACKS)[number],
-  nowMs: number,
-): Track {
-  const startTimeMs = nowMs - ageMs;
-  const points = generateSampleRide({ start: ORIGIN, startTimeMs, durationS, directionRad });
-  const statistics = computeRideStatistics(points);
-  if (!statistics) throw new Error(`Sample track ${identity.id} has no times`);
-  return {
-    ...identity,
-    ...statistics,
-    points,
-    startedAt: new Date(startTimeMs).toISOString(),
-    endedAt: new Date(startTimeMs + durationS * 1000).toISOString(),
-  };
-}
-
 /** Adds made-up camps, waypoints and tracks, unless they are already there. */
 export function loadSampleData(services: Services): void {
   if (services.stores.tracks.getState().tracks.some(({ id }) => id.startsWith("sample-"))) return;
@@ -90,12 +67,5 @@ export function loadSampleData(services: Services): void {
   for (const { eastM, northM, ...fields } of SAMPLE_WAYPOINTS) {
     createWaypoint(services, offsetPosition(ORIGIN, eastM, northM), fields);
   }
-  commitChanges(services, (transaction) => {
-    for (const sample of SAMPLE_TRACKS) {
-      const track = buildSampleTrack(sample, nowMs);
-      appendTrackPoints(transaction, track.id, track.points);
-      insertTrackRow(transaction, track);
-    }
-  });
-  loadTracks(services);
+  saveSampleTracks(services, SAMPLE_TRACKS);
 }

@@ -1,6 +1,8 @@
 import { offsetPosition, type LatLon } from "@slipface/shared/geo";
 import type { TrackPoint } from "@slipface/shared/schemas";
 
+const STRAIGHT_DURATION_S = 900;
+
 interface SampleRideOptions {
   start: LatLon;
   startTimeMs: number;
@@ -30,8 +32,12 @@ export function generateSampleRide({
       segmentIndex: 0,
     });
 
+    // The steady turn keeps a long ride within a few kilometers of its start.
     const courseRad =
-      directionRad + 0.9 * Math.sin(second / 16) + 0.6 * Math.sin(second / 95 + directionRad);
+      directionRad +
+      Math.max(0, second - STRAIGHT_DURATION_S) / 300 +
+      0.9 * Math.sin(second / 16) +
+      0.6 * Math.sin(second / 95 + directionRad);
     position = offsetPosition(
       position,
       speedMps * Math.sin(courseRad),
