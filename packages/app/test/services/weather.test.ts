@@ -6,7 +6,7 @@ import {
   FETCHED_AT_MS,
 } from "../../../shared/test/weather/builders";
 import { startSession } from "../../src/services/startSession";
-import { refreshWeather } from "../../src/services/weather/refreshWeather";
+import { refreshWeather, requestWeatherRefresh } from "../../src/services/weather/refreshWeather";
 import { createTestPhone } from "../support/testPhone";
 
 const SAVED_WEATHER = buildWeatherCache({ alerts: [buildAlert()] });
@@ -89,6 +89,16 @@ describe("refreshWeather", () => {
     await Promise.all([refreshWeather(phone.services), refreshWeather(phone.services)]);
 
     expect(phone.devices.weather.source.fetchWeather).toHaveBeenCalledTimes(1);
+  });
+});
+
+test("reports a failure to a rider who asks for a refresh during an automatic one", async () => {
+  const { services } = await createTestPhone();
+
+  await Promise.all([refreshWeather(services), requestWeatherRefresh(services)]);
+
+  expect(services.stores.session.getState().pendingToast).toMatchObject({
+    message: "Couldn’t update the weather",
   });
 });
 

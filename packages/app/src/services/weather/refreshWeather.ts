@@ -46,10 +46,22 @@ export async function refreshWeather(services: Services): Promise<void> {
   });
 }
 
-/** Refreshes at the rider's request and, unlike an automatic refresh, reports a failure. */
+function waitForRefreshEnd({ stores }: Services): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = stores.weather.subscribe(({ isRefreshing }) => {
+      if (isRefreshing) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Refreshes at the rider's request, or waits for the running refresh, and reports a failure. */
 export async function requestWeatherRefresh(services: Services): Promise<void> {
-  await refreshWeather(services);
-  const { isRefreshing, lastRefresh } = services.stores.weather.getState();
-  if (!isRefreshing && lastRefresh?.hasFailed)
-    showToast(services, { message: services.t("weather.refreshFailed") });
+  const { stores, t } = services;
+  if (stores.weather.getState().isRefreshing) await waitForRefreshEnd(services);
+  else await refreshWeather(services);
+  if (stores.weather.getState().lastRefresh?.hasFailed) {
+    showToast(services, { message: t("weather.refreshFailed") });
+  }
 }
