@@ -32,7 +32,7 @@ test("shortens a long name without splitting an emoji, and keeps it whole in the
   saveSpotAsWaypoint(services, { ...SPOT, name });
 
   expect(services.stores.waypoints.getState().waypoints).toMatchObject([
-    { name: "A".repeat(39), note: name },
+    { name: `${"A".repeat(39)}🌵`, note: name },
   ]);
 });
 
