@@ -168,6 +168,18 @@ footer {
   font-weight: 700;
 }
 
+@media (max-width: 359px) {
+  .readouts {
+    column-gap: 16px;
+  }
+  .readout {
+    font-size: 1.5rem;
+  }
+  .button.compact {
+    flex-grow: 1;
+  }
+}
+
 @media (min-width: 720px) {
   body {
     grid-template: 1fr / minmax(0, 1fr) 28rem;

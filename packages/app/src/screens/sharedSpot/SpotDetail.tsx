@@ -9,13 +9,14 @@ import { OffsetCard } from "../../components/location/OffsetCard";
 import { PositionNotices } from "../../components/location/PositionNotices";
 import { SpotMap } from "../../components/map/SpotMap";
 import { Text } from "../../components/ui";
+import { WAYPOINT_PIN_COLORS } from "../../theme/colors";
 import { SpotActions } from "./SpotActions";
 
 export function SpotDetail({ spot }: { spot: SharedSpot }): ReactNode {
   const { t } = useTranslation();
   return (
     <PanelScreen
-      media={<SpotMap position={spot} label={spot.name} />}
+      media={<SpotMap position={spot} label={spot.name} color={WAYPOINT_PIN_COLORS.orange} />}
       footer={<GoButton target={{ type: "spot", ...spot }} position={spot} />}
     >
       <View>
