@@ -13,6 +13,7 @@ import {
 } from "../../services/externalActions/externalAction";
 import { runExternalAction } from "../../services/externalActions/runExternalAction";
 import { findVoiceDestination } from "../../services/externalActions/voiceDestinations";
+import { requestRoute } from "../../services/routeRequests";
 import { NotFoundScreen } from "../errors/NotFoundScreen";
 
 interface Question {
@@ -77,7 +78,8 @@ export function ConfirmActionScreen(): ReactNode {
           <Button
             label={question.confirmLabel}
             onPress={() => {
-              navigateBack();
+              // An action that has its own screen replaces this request.
+              requestRoute(services, "/");
               void runExternalAction(services, action);
             }}
           />

@@ -16,5 +16,7 @@ export function listVoiceDestinations({ t }: Services): VoiceDestination[] {
 export function findVoiceDestination(destination: string): Place | "camp" | undefined {
   const text = destination.toLowerCase();
   if (text === CAMP_ID || CAMP_SYNONYMS.includes(text)) return "camp";
-  return findPlace(destination) ?? searchPlaces(text.replace(/^the /, ""))[0];
+  return (
+    findPlace(destination) ?? searchPlaces(text)[0] ?? searchPlaces(text.replace(/^the /, ""))[0]
+  );
 }
