@@ -31,6 +31,8 @@ function addCoreSources(projectRoot) {
   const group = PBXFileSystemSynchronizedRootGroup.create(project, {
     path: "../targets/core",
     sourceTree: "<group>",
+    explicitFileTypes: {},
+    explicitFolders: [],
   });
   mainGroup.props.children.push(group);
   for (const target of targets) {
