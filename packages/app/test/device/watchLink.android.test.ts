@@ -1,0 +1,5 @@
+import { createWatchLink } from "../../src/device/watchLink";
+
+test("Android has no watch link", () => {
+  expect(createWatchLink()).toBeNull();
+});

@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+
+/** Returns the name under which the watch transfers `message`. */
+export function buildTransferName(message: { id: string }): string {
+  return `${message.id}_${randomUUID()}.json`;
+}
+
+/** Pass it in `deviceOverrides`, so that its inbox outlasts a restart. */
+export function createFakeWatchLink() {
+  const link = {
+    textsByFileName: new Map<string, string>(),
+    context: null,
+    listener: null,
+
+    listInboxFiles: () =>
+      [...link.textsByFileName].map(([name, text]) => ({
+        name,
+        readText: async () => text,
+        deleteFile: () => void link.textsByFileName.delete(name),
+      })),
+    sendContext: (context) => void (link.context = context),
+    setListener: (listener) => void (link.listener = listener),
+
+    /** Puts a file in the inbox without an event, as when the app is killed on its arrival. */
+    addFile(message, text = JSON.stringify(message)) {
+      link.textsByFileName.set(buildTransferName(message), text);
+    },
+
+    async deliverFile(message, text?: string) {
+      link.addFile(message, text);
+      await link.listener();
+    },
+  };
+  return link;
+}
