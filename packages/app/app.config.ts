@@ -97,6 +97,7 @@ const config: ExpoConfig = {
     ["./plugins/withBasemapTiles", { tilesDirectory }],
     ["./plugins/withSharedLinks", { shareBaseUrl: appConfig.shareBaseUrl }],
     ["./plugins/withSurfaces", { appId: APP_ID, color: BRAND_COLOR }],
+    "./plugins/withoutBackgroundFetch",
     "./plugins/withTrackFiles",
     "./plugins/withWatchApp",
   ],

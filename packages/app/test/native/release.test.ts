@@ -26,6 +26,9 @@ test("Android requests exactly the permissions that the app uses", async () => {
     "FOREGROUND_SERVICE",
     "FOREGROUND_SERVICE_LOCATION",
     "INTERNET",
+    "POST_NOTIFICATIONS",
+    // expo-task-manager delivers fixes through persisted jobs, which need this one.
+    "RECEIVE_BOOT_COMPLETED",
     "VIBRATE",
   ]);
 });
