@@ -1,5 +1,5 @@
 import type { LatLon } from "@slipface/shared/geo";
-import { findActiveRelocation, isPositionApproximate, PLACES } from "./places";
+import { findActiveRelocation, PLACES } from "./places";
 import { sortPlacesByDistance } from "./sorting";
 import type { Place } from "./types";
 
@@ -16,11 +16,11 @@ export function findNearestPlaces(origin: LatLon, nowMs: number, placeCount: num
 
 /**
  * Returns the reference point for describing `origin` to a rescuer ("0.4 mi NE of ..."). It skips
- * approximate and relocated places, which the listener would locate elsewhere.
+ * places that the listener would locate elsewhere: relocated ones, and those with a `positionNote`.
  */
 export function findNearestLandmark(origin: LatLon, nowMs: number): Place {
   const landmarks = PLACES.filter(
-    (place) => !isPositionApproximate(place) && !findActiveRelocation(place, nowMs),
+    (place) => place.positionNote === undefined && !findActiveRelocation(place, nowMs),
   );
   return selectNearest(landmarks, origin, nowMs);
 }

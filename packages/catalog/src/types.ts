@@ -24,7 +24,7 @@ export interface Place extends LatLon {
   positionAccuracyM: number;
   /** "estimated" means that no source gives a coordinate and we derived one. */
   positionConfidence: "high" | "medium" | "low" | "estimated";
-  /** Tells the rider why the position is approximate. */
+  /** Tells the rider why the position is approximate, or that it represents a large area. */
   positionNote?: string;
   /** Measurements are written in ft, mi and mph; `convertMeasurements` translates them. */
   story: string;

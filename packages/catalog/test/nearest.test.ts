@@ -11,6 +11,10 @@ test("findNearestLandmark skips a place with an approximate position", () => {
   expect(findNearestLandmark(getPlace("the-wall"), DURING_RELOCATION_MS).id).toBe("china-wall");
 });
 
+test("findNearestLandmark skips a position that represents a large area", () => {
+  expect(findNearestLandmark(getPlace("the-washes"), DURING_RELOCATION_MS).id).toBe("glamis-flats");
+});
+
 test("findNearestLandmark names the temporary site instead of the relocated place", () => {
   const origin = getPlace("cahuilla-ranger-station");
 
