@@ -9,6 +9,12 @@ interface Angle {
 
 type AnglePair = readonly [first: Angle, second: Angle];
 
+/** A phone keyboard hides the degree symbol, so riders also write "32' 59.4". */
+function hasValidUnit({ unitIndex }: NumberToken, index: number, parts: NumberToken[]): boolean {
+  const isMinuteSymbolOnDegrees = unitIndex === 1 && index === 0 && parts.length > 1;
+  return unitIndex === -1 || unitIndex === index || isMinuteSymbolOnDegrees;
+}
+
 /** Matches one to three numbers, with at most one hemisphere letter before or after them. */
 function matchAngle(tokens: Token[]): Angle | null {
   const parts = tokens.filter((token) => token.kind === "number");
@@ -19,15 +25,13 @@ function matchAngle(tokens: Token[]): Angle | null {
   if (hasOtherTokens || parts.length === 0 || parts.length > 3) return null;
 
   const isWellFormed = parts.every(
-    ({ sign, hasFraction, unitIndex }, index) =>
-      (sign === "" || index === 0) &&
-      (!hasFraction || index === parts.length - 1) &&
-      (unitIndex === -1 || unitIndex === index),
+    ({ sign, hasFraction }, index) =>
+      (sign === "" || index === 0) && (!hasFraction || index === parts.length - 1),
   );
-  return isWellFormed ? { parts, hemisphere } : null;
+  return isWellFormed && parts.every(hasValidUnit) ? { parts, hemisphere } : null;
 }
 
-/** Lists every way to cut `tokens` into two angles. Two angles in the same notation win over any other cut. */
+/** Lists every split of `tokens` into two angles, preferring two angles in the same notation. */
 function listAnglePairs(tokens: Token[]): AnglePair[] {
   const pairs = tokens.flatMap((token, index): AnglePair[] => {
     const first = matchAngle(tokens.slice(0, index));
@@ -37,7 +41,7 @@ function listAnglePairs(tokens: Token[]): AnglePair[] {
   const uniformPairs = pairs.filter(
     ([first, second]) => first.parts.length === second.parts.length,
   );
-  // "32.99 W 115.07" has two uniform cuts; the letter belongs to the angle of its own axis.
+  // "32.99 W 115.07" has two uniform splits; the letter belongs to the angle of its own axis.
   const orderedPairs = uniformPairs.filter((pair) => !isLongitudeFirst(pair));
   return [orderedPairs, uniformPairs].find((candidates) => candidates.length > 0) ?? pairs;
 }
@@ -58,6 +62,10 @@ function hasConflictingSign({ parts, hemisphere }: Angle): boolean {
   return parts[0]?.sign === "-" && (hemisphere === "n" || hemisphere === "e");
 }
 
+function hasMinutesOutOfRange({ parts }: Angle): boolean {
+  return parts.slice(1).some(({ magnitude }) => magnitude >= 60);
+}
+
 /** The sign applies to the whole angle: "-115 30" is -115.5. */
 function computeDegrees({ parts, hemisphere }: Angle): number {
   const magnitude = parts.reduce((sum, part, index) => sum + part.magnitude / 60 ** index, 0);
@@ -71,9 +79,7 @@ function convertAnglePair(pair: AnglePair): RawPosition {
   if (isLongitude(latitude) || isLatitude(longitude) || pair.some(hasConflictingSign)) {
     return { cause: "conflictingHemispheres" };
   }
-  if (pair.some(({ parts }) => parts.slice(1).some(({ magnitude }) => magnitude >= 60))) {
-    return { cause: "minutesOutOfRange" };
-  }
+  if (pair.some(hasMinutesOutOfRange)) return { cause: "minutesOutOfRange" };
   return { lat: computeDegrees(latitude), lon: computeDegrees(longitude) };
 }
 
@@ -81,6 +87,11 @@ function convertAnglePair(pair: AnglePair): RawPosition {
 export function parseAnglePair(text: string): RawPosition {
   const tokens = tokenizeCoordinates(text);
   if ("cause" in tokens) return tokens;
+
+  // "32 59.4" is a latitude in degrees and minutes, not the position 32, 59.4.
+  const singleAngle = matchAngle(tokens);
+  if (singleAngle && !hasMinutesOutOfRange(singleAngle)) return { cause: "missingValue" };
+
   const [pair, alternativePair] = listAnglePairs(tokens);
   if (alternativePair) return { cause: "ambiguousSplit" };
   if (pair) return convertAnglePair(pair);

@@ -1,13 +1,14 @@
 import { isInsideBounds, type Bounds, type LatLon } from "../geo";
 import { parseAnglePair } from "./parseAnglePair";
 import { parseLink } from "./parseLink";
+import { parseMessage } from "./parseMessage";
 import type { CoordinateError, RawPosition } from "./types";
 
 export interface CoordinateInput {
   /** Null exactly when `error` is set. */
   position: LatLon | null;
   error: CoordinateError | null;
-  /** The position that a restored minus sign or a swap would give, if that lies in the expected area. */
+  /** The position that a corrected sign or a swap would give, if that lies in the expected area. */
   correction: LatLon | null;
   /** The name in a pasted link. */
   name?: string;
@@ -26,19 +27,25 @@ function parseTypedPosition(text: string): RawPosition {
   return position ?? withDecimalCommas;
 }
 
+function parseRawPosition(text: string): RawPosition {
+  if (text.trim() === "") return { cause: "empty" };
+  const result = parseLink(text) ?? parseTypedPosition(text);
+  return "cause" in result ? (parseMessage(text) ?? result) : result;
+}
+
+/** `expectedBounds` must lie in the northern and western hemispheres. */
 function findCorrection({ lat, lon }: LatLon, expectedBounds: Bounds): LatLon | null {
+  if (isInsideBounds({ lat, lon }, expectedBounds)) return null;
   const candidates = [
-    { lat, lon: -lon },
-    { lat: lon, lon: lat },
-    { lat: lon, lon: -lat },
+    { lat: Math.abs(lat), lon: -Math.abs(lon) },
+    { lat: Math.abs(lon), lon: -Math.abs(lat) },
   ];
   return candidates.find((candidate) => isInsideBounds(candidate, expectedBounds)) ?? null;
 }
 
 /** Parses coordinates as a rider types or pastes them. */
 export function parseCoordinateInput(text: string, expectedBounds: Bounds): CoordinateInput {
-  const rawPosition: RawPosition =
-    text.trim() === "" ? { cause: "empty" } : (parseLink(text) ?? parseTypedPosition(text));
+  const rawPosition = parseRawPosition(text);
   if ("cause" in rawPosition) return { position: null, error: rawPosition, correction: null };
 
   const { lat, lon, name } = rawPosition;

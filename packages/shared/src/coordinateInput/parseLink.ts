@@ -2,11 +2,15 @@ import { parseLatLonQuery } from "../shareLinks";
 import type { RawPosition } from "./types";
 
 const LINK_PATTERN = /\b(https?:\/\/|slipface:\/\/|geo:)([^\s?]*)(?:\?([^\s#]*))?/i;
-const GEO_POSITION_PATTERN = /^(-?\d+(?:\.\d+)?),\s*(-?\d+(?:\.\d+)?)(?:\s*\((.*)\))?/;
+const TRAILING_PUNCTUATION_PATTERN = /[.,!?)>"”]+$/;
+const POSITION_PATTERN = /^(-?\d+(?:\.\d+)?),\s*(-?\d+(?:\.\d+)?)(?:\s*\((.*)\))?/;
 
-/** Android writes "geo:0,0?q=lat,lon(name)", so a position in `q` comes before the one in the path. */
-function parseGeoUri(path: string, query: URLSearchParams): RawPosition {
-  const match = GEO_POSITION_PATTERN.exec(query.get("q") ?? "") ?? GEO_POSITION_PATTERN.exec(path);
+/** The parameters in which Google Maps and Apple Maps write a pin as "lat,lon", in order of precedence. */
+const PIN_PARAMETERS = ["q", "query", "coordinate", "destination", "daddr", "ll"];
+
+/** Parses the first of `candidates` that starts with "lat,lon" or "lat,lon(name)". */
+function parseFirstPosition(candidates: (string | null)[]): RawPosition {
+  const match = candidates.map((candidate) => POSITION_PATTERN.exec(candidate ?? "")).find(Boolean);
   const lat = Number(match?.[1]);
   const lon = Number(match?.[2]);
   return !match || (lat === 0 && lon === 0)
@@ -14,17 +18,19 @@ function parseGeoUri(path: string, query: URLSearchParams): RawPosition {
     : { lat, lon, name: match[3] };
 }
 
-/** Reads the share link or geo: URI in `text`, which may be a whole message. Null if there is no link. */
+/** Reads the share link, map link or geo: URI in `text`, which may be a whole message. Null if there is no link. */
 export function parseLink(text: string): RawPosition | null {
   const match = LINK_PATTERN.exec(text);
   if (!match) return null;
   const [, scheme = "", path = "", queryText = ""] = match;
-  if (scheme.toLowerCase() === "geo:") return parseGeoUri(path, new URLSearchParams(queryText));
+  if (scheme.toLowerCase() === "geo:") {
+    // Android writes "geo:0,0?q=lat,lon(name)", so `q` takes precedence over the path.
+    return parseFirstPosition([new URLSearchParams(queryText).get("q"), path]);
+  }
 
-  // Punctuation after a link belongs to the sentence around it.
-  const query = new URLSearchParams(queryText.replace(/[.,!)>]+$/, ""));
-  const position = parseLatLonQuery(query);
-  return position.success
-    ? { ...position.data, name: query.get("n") ?? undefined }
-    : { cause: "linkWithoutPosition" };
+  const query = new URLSearchParams(queryText.replace(TRAILING_PUNCTUATION_PATTERN, ""));
+  const sharedPosition = parseLatLonQuery(query);
+  return sharedPosition.success
+    ? { ...sharedPosition.data, name: query.get("n") ?? undefined }
+    : parseFirstPosition(PIN_PARAMETERS.map((parameter) => query.get(parameter)));
 }

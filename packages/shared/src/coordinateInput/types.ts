@@ -6,8 +6,10 @@ export type CoordinateError =
       cause:
         | "empty"
         | "missingValue"
+        | "multiplePositions"
         | "unrecognizedFormat"
         | "ambiguousCommas"
+        | "ambiguousPoints"
         | "ambiguousSplit"
         | "conflictingHemispheres"
         | "minutesOutOfRange"

@@ -37,6 +37,13 @@ test.each([
   "32°59’24”N, 115°04’12”W",
   "32°59′24″N 115°04′12″W",
   "32°59'24''N 115°04'12''W",
+  "32′ 59.400 N / 115′ 04.200 W",
+  "32 degrees 59.4 minutes north, 115 degrees 4.2 minutes west",
+  "32 deg 59 min 24 sec N 115 deg 4 min 12 sec W",
+  "32.99 N. 115.07 W.",
+  "N32.99-115.07",
+  "GPS: 32.99, -115.07",
+  "“32.99, -115.07”",
   "32:59:24N 115:04:12W",
   "32-59-24N 115-04-12W",
   "32,99 -115,07",
@@ -48,6 +55,14 @@ test.each([
   "geo:0,0?q=32.99,-115.07(Lunch)",
   "slipface://s?n=Camp&lat=32.99&lon=-115.07",
   "Meet at https://slipface.example/s?n=Camp&lat=32.99&lon=-115.07.",
+  "Is it https://slipface.example/s?n=Camp&lat=32.99&lon=-115.07?",
+  "https://maps.google.com/?ll=33.1,-115.2&q=32.99,-115.07",
+  "https://www.google.com/maps/search/?api=1&query=32.99%2C-115.07",
+  "https://maps.apple.com/?ll=32.99,-115.07&q=Dropped%20Pin",
+  "https://maps.apple.com/place?coordinate=32.99,-115.07",
+  "Wash 6\n32.99000, -115.07000",
+  "Stuck at 32.990,-115.070, bring a strap 🙏",
+  "I'm OK https://messenger.example/abc (32.9900, -115.0700) - Joe",
 ])("parses %j", (text) => {
   expect(parseText(text)).toMatchObject({
     position: EXPECTED_POSITION,
@@ -72,6 +87,8 @@ test("takes the name from a pasted share message", () => {
 
 test.each([
   ["a missing minus", "32.99, 115.07"],
+  ["a minus on the wrong number", "-32.99, 115.07"],
+  ["a minus on both numbers", "-32.99, -115.07"],
   ["a swapped pair", "-115.07, 32.99"],
   ["a swapped pair without its minus", "115.07, 32.99"],
 ])("offers a correction for %s", (_description, text) => {
@@ -89,6 +106,11 @@ test.each([
   [" ", "empty"],
   ["32.99", "missingValue"],
   ["32.99,", "missingValue"],
+  ["N 32 59.4", "missingValue"],
+  ["32 59 24", "missingValue"],
+  ["From 32.990, -115.070 to 32.950, -115.100", "multiplePositions"],
+  ["N32.59.400 W115.04.200", "ambiguousPoints"],
+  ["https://www.google.com/maps/@32.9900,-115.0700,15z", "linkWithoutPosition"],
   ["32.99 -115.07 120.5", "unrecognizedFormat"],
   ["32,99,115,07", "ambiguousCommas"],
   ["32 59 24 45 12", "ambiguousSplit"],
@@ -103,8 +125,8 @@ test.each([
   expect(parseText(text)).toMatchObject({ position: null, error: { cause } });
 });
 
-test("names the text that is not part of a coordinate", () => {
-  expect(parseText("32.99 by 115.07").error).toEqual({ cause: "unexpectedText", text: "by" });
+test.each(["by", "📍"])("names %j as text that is not part of a coordinate", (text) => {
+  expect(parseText(`32.99 ${text} 115.07`).error).toEqual({ cause: "unexpectedText", text });
 });
 
 test.each([
