@@ -19,7 +19,26 @@ defineScreen("waypoints", (app) => app.openApp({ route: "/waypoints", hasSampleD
 
 defineState("waypoints-empty", (app) => app.openApp({ route: "/waypoints" }));
 
+defineState("waypoints-nearest", async (app) => {
+  await app.openApp({ route: "/waypoints" });
+  await app.page.evaluate(() => globalThis.slipface.loadBulkData(1));
+  await app.pressTab("Nearest");
+});
+
+defineState("waypoints-no-match", async (app) => {
+  await app.openApp({ route: "/waypoints", hasSampleData: true });
+  await app.page.getByRole("searchbox").fill("zzz");
+});
+
 defineScreen("waypoint-detail", openWaypoint);
+
+defineState("waypoint-long-name", async (app) => {
+  await openEditSheet(app);
+  await app.page
+    .getByLabel("Name", { exact: true })
+    .fill("🌮 Lunch behind the big razorback 🌵🌵🌵🌵🌵🌵");
+  await app.pressButton("Save");
+});
 
 defineScreen("waypoint-edit", openEditSheet);
 
@@ -32,7 +51,7 @@ defineState("waypoint-new", async (app) => {
 
 defineState("waypoint-invalid-name", async (app) => {
   await openEditSheet(app);
-  await app.page.getByLabel("Name").fill("");
+  await app.page.getByLabel("Name", { exact: true }).fill("");
   await app.pressButton("Save");
 });
 

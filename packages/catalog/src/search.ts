@@ -1,17 +1,20 @@
 import { PLACES } from "./places";
-import { sortPlacesByName } from "./sorting";
+import { sortByName } from "./sorting";
 import type { Place } from "./types";
 
 /** Ranks a match on an alias just below an equal match on a name. */
 const ALIAS_PENALTY = 0.5;
 
-/** Splits text into lower-case words and numbers, without accents or apostrophes. */
-function tokenizeText(text: string): string[] {
-  const normalizedText = text
+/** Returns `text` in lower case, without accents or apostrophes. */
+export function normalizeSearchText(text: string): string {
+  return text
     .normalize("NFD")
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’`´]/g, "");
-  return normalizedText.match(/[a-z]+|\d+/g) ?? [];
+}
+
+function tokenizeText(text: string): string[] {
+  return normalizeSearchText(text).match(/[a-z]+|\d+/g) ?? [];
 }
 
 /** Scores `name` from 0 (no match) to 4 (equal). Tokens are joined so that spacing is ignored. */
@@ -40,7 +43,7 @@ function scorePlace(place: Place, queryTokens: readonly string[]): number {
 export function searchPlaces(query: string): Place[] {
   const queryTokens = tokenizeText(query);
   if (queryTokens.length === 0) return [];
-  return sortPlacesByName(PLACES)
+  return sortByName(PLACES)
     .map((place) => ({ place, score: scorePlace(place, queryTokens) }))
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score)

@@ -3,18 +3,26 @@ import { getPlacePosition } from "./places";
 import type { Place } from "./types";
 
 // Pads numbers so that "Wash 2" precedes "Wash 10". Intl.Collator is slow on Hermes.
-function buildSortKey(name: string): string {
+function buildNameKey(name: string): string {
   return name
     .toLowerCase()
     .replaceAll("'", "")
     .replace(/\d+/g, (digits) => digits.padStart(4, "0"));
 }
 
-export function sortPlacesByName(places: readonly Place[]): Place[] {
-  return places
-    .map((place) => ({ place, sortKey: buildSortKey(place.name) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ place }) => place);
+/** A stable ascending sort that computes each key once. */
+export function sortByKey<Item>(
+  items: readonly Item[],
+  computeKey: (item: Item) => string | number,
+): Item[] {
+  return items
+    .map((item) => ({ item, key: computeKey(item) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}
+
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return sortByKey(items, ({ name }) => buildNameKey(name));
 }
 
 /** Sorts nearest first, measuring from `origin` to each place's position at `nowMs`. */
@@ -23,11 +31,5 @@ export function sortPlacesByDistance(
   origin: LatLon,
   nowMs: number,
 ): Place[] {
-  return places
-    .map((place) => ({
-      place,
-      distanceM: computeDistanceM(origin, getPlacePosition(place, nowMs)),
-    }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ place }) => place);
+  return sortByKey(places, (place) => computeDistanceM(origin, getPlacePosition(place, nowMs)));
 }

@@ -1,10 +1,10 @@
-import { sortPlacesByDistance, sortPlacesByName } from "../src";
+import { sortPlacesByDistance, sortByName } from "../src";
 import { DURING_RELOCATION_MS, getPlace, listNames } from "./fixtures";
 
-test("sortPlacesByName orders numbers by value", () => {
+test("sortByName orders numbers by value", () => {
   const places = ["wash-10", "wash-2", "gecko-campground"].map(getPlace);
 
-  expect(listNames(sortPlacesByName(places))).toEqual(["Gecko Campground", "Wash 2", "Wash 10"]);
+  expect(listNames(sortByName(places))).toEqual(["Gecko Campground", "Wash 2", "Wash 10"]);
 });
 
 test("sortPlacesByDistance puts the nearest place first", () => {

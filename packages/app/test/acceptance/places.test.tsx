@@ -136,7 +136,7 @@ describe("Places order", () => {
     expect(listRowNames()[0]).toBe("Cahuilla Ranger Station");
   });
 
-  test("does not change on the first fix while a finger is on the list", async () => {
+  test("does not change on the first fix after a touch on the list", async () => {
     const app = await openServices(null);
     await fireEvent(screen.getByText("Vendor Row"), "touchStart");
 
@@ -178,7 +178,7 @@ describe("Places rendering", () => {
     expect(renderedTexts.join("")).toMatch(/^([\d.]+ mi[NESW]+){7}$/);
   });
 
-  test("a fix re-renders nothing in the list while another tab is in front", async () => {
+  test("a fix re-renders nothing in the list while another tab is focused", async () => {
     const app = await openRoute("/places");
     await app.pressTab("Tracks");
     Text.mockClear();

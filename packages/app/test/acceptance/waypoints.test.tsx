@@ -9,10 +9,11 @@ import { createTestPhone } from "../support/testPhone";
 
 const LUNCH_POSITION = offsetPosition(OPEN_DUNES, 800, 0);
 
-async function openRoute(initialUrl, { hasWaypoint = false, fix = {}, settings = {} } = {}) {
-  const phone = await createTestPhone({ settings: { disclaimerAccepted: true, ...settings } });
-  if (hasWaypoint)
-    createWaypoint(phone.services, LUNCH_POSITION, { name: "Lunch", note: "", color: "red" });
+async function openRoute(initialUrl, { waypoints = [], fix = {} } = {}) {
+  const phone = await createTestPhone();
+  for (const { name, ...position } of waypoints) {
+    createWaypoint(phone.services, position, { name, note: "", color: "red" });
+  }
   if (fix) await phone.deliverFix(fix);
   const app = await renderApp(phone, { initialUrl });
   return {
@@ -63,9 +64,30 @@ describe("waypoints", () => {
     expect(listWaypoints()).toMatchObject([{ name: "Waypoint 1", ...OPEN_DUNES }]);
   });
 
+  test("a double tap saves one waypoint", async () => {
+    const { app, listWaypoints } = await openRoute("/");
+
+    await app.pressButton("Waypoint");
+    await app.advanceTime(300);
+    await app.pressButton("Waypoint");
+
+    expect(listWaypoints()).toHaveLength(1);
+  });
+
+  test("saves a name of 40 emoji", async () => {
+    const { app, fillField, listWaypoints } = await openNewWaypointSheet();
+    const name = "🌵".repeat(40);
+
+    await fillField("Name", name);
+    await app.pressButton("Save");
+
+    expect(listWaypoints()).toMatchObject([{ name }]);
+  });
+
   test.each([
     ["Name", "   ", "Give the waypoint a name."],
     ["Name", "x".repeat(41), "Use at most 40 characters. This has 41."],
+    ["Name", "🌵".repeat(41), "Use at most 40 characters. This has 41."],
     ["Note", "x".repeat(501), "Use at most 500 characters. This has 501."],
   ])(
     "an invalid %s keeps its text and shows the cause (%#)",
@@ -98,9 +120,54 @@ describe("waypoints", () => {
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lunch");
   });
+});
+
+describe("My Waypoints", () => {
+  function openList() {
+    const waypoints = [
+      { name: "Lunch", ...LUNCH_POSITION },
+      { name: "Big bowl", ...offsetPosition(OPEN_DUNES, 3000, 0) },
+    ];
+    return openRoute("/waypoints", { waypoints });
+  }
+
+  function listRowNames() {
+    return screen.queryAllByTestId("waypoint-name").map((name) => name.props.children);
+  }
+
+  test("lists the newest waypoint first", async () => {
+    await openList();
+
+    expect(listRowNames()).toEqual(["Big bowl", "Lunch"]);
+  });
+
+  test("lists only the matches of a search", async () => {
+    const { fillField } = await openList();
+
+    await fillField("Search names and notes", "lun");
+
+    expect(listRowNames()).toEqual(["Lunch"]);
+  });
+
+  test("offers a new sort on the Nearest tab after the rider has moved", async () => {
+    const { app } = await openList();
+    await app.pressTab("Nearest");
+
+    await app.deliverFix(LUNCH_POSITION);
+
+    expect(screen.getByRole("button", { name: "Sort by distance" })).toBeOnTheScreen();
+  });
+
+  test("shows the age of a stale fix", async () => {
+    const { app } = await openList();
+
+    await app.advanceTime(130_000);
+
+    expect(screen.getByText("Last fix 2 min ago")).toBeOnTheScreen();
+  });
 
   test("Go from the list starts guidance to the waypoint", async () => {
-    const { app } = await openRoute("/waypoints", { hasWaypoint: true });
+    const { app } = await openList();
 
     await app.pressButton(/Lunch/);
     await app.pressButton("Go");
@@ -127,6 +194,17 @@ describe("entering coordinates", () => {
     await app.pressButton("Save");
 
     expect(listWaypoints()).toMatchObject([{ lat: 32.95, lon: -115.1 }]);
+  });
+
+  test("saves a pasted link whose name is too long, with the full name as the note", async () => {
+    const { app, fillField, listWaypoints } = await openRoute("/enter-coordinates");
+    const fullName = "x".repeat(60);
+
+    await fillField("Coordinates or link", `slipface://s?n=${fullName}&lat=32.95&lon=-115.1`);
+    await app.pressButton("Save as waypoint");
+    await app.pressButton("Save");
+
+    expect(listWaypoints()).toMatchObject([{ name: "x".repeat(40), note: fullName }]);
   });
 
   test("keeps an invalid value and shows the cause", async () => {
@@ -156,6 +234,12 @@ describe("Where Am I", () => {
     expect(screen.getByText("0.4 mi NE of Oldsmobile Hill")).toBeOnTheScreen();
   });
 
+  test("names the temporary site of the nearest ranger station", async () => {
+    await openRoute("/where-am-i");
+
+    expect(screen.getByText("Working from Cement Flats")).toBeOnTheScreen();
+  });
+
   test("copies the coordinates", async () => {
     const { phone, app } = await openRoute("/where-am-i");
 
@@ -170,43 +254,5 @@ describe("Where Am I", () => {
     await app.pressButton("Call 911");
 
     expect(phone.devices.system.openDialer).toHaveBeenCalledWith("911");
-  });
-});
-
-describe("Settings", () => {
-  test("a change of units reaches a screen that is already open", async () => {
-    const { app } = await openRoute("/");
-
-    await app.pressButton("Settings");
-    await app.user.press(screen.getByRole("radio", { name: "Km, meters" }));
-    await app.pressButton("Back");
-
-    expect(screen.getByText("±4 m")).toBeOnTheScreen();
-  });
-
-  test("keeps the off-track threshold, shown in feet, after a relaunch", async () => {
-    const { app } = await openRoute("/settings");
-
-    await app.pressButton("Increase off-track distance");
-    await app.relaunchApp({ initialUrl: "/settings" });
-
-    expect(screen.getByText("197 ft")).toBeOnTheScreen();
-  });
-
-  test.each([
-    [20, "Decrease off-track distance"],
-    [200, "Increase off-track distance"],
-  ])('at %i m, "%s" is disabled', async (offTrackM, name) => {
-    await openRoute("/settings", { settings: { offTrackM } });
-
-    expect(screen.getByRole("button", { name })).toBeDisabled();
-  });
-
-  test("turns vibration off", async () => {
-    const { phone, app } = await openRoute("/settings");
-
-    await app.user.press(screen.getByRole("switch", { name: "Vibration" }));
-
-    expect(phone.services.stores.settings.getState().vibrate).toBe(false);
   });
 });

@@ -12,20 +12,20 @@ import { WaypointFormSheet } from "./WaypointFormSheet";
 interface NewWaypointSheetProps {
   position: LatLon;
   /** Replaces the numbered default name. */
-  name?: string;
+  suggestedName?: string;
   onCreated?: (waypoint: Waypoint) => void;
   onClose: () => void;
 }
 
 export function NewWaypointSheet({
   position,
-  name,
+  suggestedName,
   onCreated,
   onClose,
 }: NewWaypointSheetProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const [defaultFields] = useState(() => getDefaultWaypointFields(services));
+  const [defaultFields] = useState(() => getDefaultWaypointFields(services, suggestedName));
 
   function handleSave(fields: WaypointFields): boolean {
     const waypoint = createWaypoint(services, position, fields);
@@ -36,7 +36,7 @@ export function NewWaypointSheet({
   return (
     <WaypointFormSheet
       title={t("waypoints.newTitle")}
-      initialFields={{ ...defaultFields, name: name ?? defaultFields.name }}
+      initialFields={defaultFields}
       onSave={handleSave}
       onClose={onClose}
     >

@@ -1,21 +1,20 @@
 import { searchPlaces, type Place } from "@slipface/catalog";
 import { router } from "expo-router";
-import { useMemo, useRef, useState, type ReactNode } from "react";
+import { useMemo, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
+import {
+  LIST_STATUS_CLEARANCE,
+  ListFilters,
+  ListStatus,
+  useListControls,
+} from "../../components/distanceList";
 import { Screen } from "../../components/layout";
 import { Button, EmptyState } from "../../components/ui";
 import { useLayout } from "../../hooks/useLayout";
-import { OverlayFontScale } from "../../providers/ThemeProvider";
-import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
-import { ListStatus } from "./ListStatus";
 import { PlaceRow } from "./PlaceRow";
 import { PlacesMap } from "./PlacesMap";
-import { PlaceTabBar } from "./PlaceTabBar";
-import { listTabPlaces, type PlaceTab } from "./placeTabs";
-import { SearchField } from "./SearchField";
-import { SearchSummary } from "./SearchSummary";
-import { useSortOrder } from "./useSortOrder";
+import { listTabPlaces, PLACE_TABS, type PlaceTab } from "./placeTabs";
 
 const INITIAL_ROW_COUNT = 7;
 
@@ -23,44 +22,22 @@ export function PlacesScreen(): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const listRef = useRef<FlatList<Place>>(null);
-  const [tab, setTab] = useState<PlaceTab>("essentials");
-  const [query, setQuery] = useState("");
-  const { sortFix, isOutdated, refreshOrder, lockOrder } = useSortOrder();
-  const isSearching = query.trim() !== "";
+  const controls = useListControls<PlaceTab>("essentials", listRef);
+  const { tab, query, isSearching, sortFix } = controls;
   const places = useMemo(
     () => (isSearching ? searchPlaces(query) : listTabPlaces(tab, sortFix)),
     [isSearching, query, sortFix, tab],
   );
 
-  function scrollToTop(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
-  function changeQuery(nextQuery: string): void {
-    setQuery(nextQuery);
-    scrollToTop();
-  }
-
-  function sortList(): void {
-    refreshOrder();
-    scrollToTop();
-  }
-
-  function selectTab(nextTab: PlaceTab): void {
-    setTab(nextTab);
-    sortList();
-  }
-
   // On a short screen the filters scroll away with the list; pinned, they would leave room for one row.
   const filters = (
-    <OverlayFontScale>
-      <SearchField query={query} onChange={changeQuery} />
-      {isSearching ? (
-        <SearchSummary matchCount={places.length} />
-      ) : (
-        <PlaceTabBar selectedTab={tab} onSelect={selectTab} />
-      )}
-    </OverlayFontScale>
+    <ListFilters
+      controls={controls}
+      tabs={PLACE_TABS}
+      getTabLabel={(name) => t(`places.tabs.${name}`)}
+      searchLabel={t("places.search.label")}
+      searchSummary={t("places.search.matchCount", { count: places.length })}
+    />
   );
 
   return (
@@ -101,20 +78,15 @@ export function PlacesScreen(): ReactNode {
         initialNumToRender={INITIAL_ROW_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onTouchStart={lockOrder}
-        contentContainerStyle={styles.list}
+        onTouchStart={controls.lockOrder}
+        contentContainerStyle={{ paddingBottom: LIST_STATUS_CLEARANCE }}
       />
       {places.length > 0 && (
         <ListStatus
-          canSort={isOutdated && !isSearching && tab !== "essentials"}
-          onSort={sortList}
+          canSort={controls.isOrderOutdated && !isSearching && tab !== "essentials"}
+          onSort={controls.sortList}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The last row can scroll clear of ListStatus.
-  list: { paddingBottom: TOUCH_SIZE.regular + SPACING.xl },
-});

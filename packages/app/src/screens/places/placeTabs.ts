@@ -2,7 +2,7 @@ import {
   ESSENTIAL_PLACES,
   PLACES,
   sortPlacesByDistance,
-  sortPlacesByName,
+  sortByName,
   type Place,
   type PlaceCategory,
 } from "@slipface/catalog";
@@ -24,5 +24,5 @@ const CATEGORY_TABS: Record<PlaceCategory, PlaceTab> = {
 export function listTabPlaces(tab: PlaceTab, sortFix: LocationFix | null): readonly Place[] {
   if (tab === "essentials") return ESSENTIAL_PLACES;
   const places = PLACES.filter((place) => CATEGORY_TABS[place.category] === tab);
-  return sortFix ? sortPlacesByDistance(places, sortFix, sortFix.t) : sortPlacesByName(places);
+  return sortFix ? sortPlacesByDistance(places, sortFix, sortFix.t) : sortByName(places);
 }

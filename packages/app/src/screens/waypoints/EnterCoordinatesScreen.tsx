@@ -1,17 +1,25 @@
 import { AREA_BOUNDS } from "@slipface/catalog";
 import { parseCoordinateInput } from "@slipface/shared/coordinateInput";
-import type { LatLon } from "@slipface/shared/geo";
+import { isInsideBounds, type LatLon } from "@slipface/shared/geo";
 import { formatDecimalDegrees } from "@slipface/shared/units";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Screen } from "../../components/layout";
 import { OffsetCard } from "../../components/location/OffsetCard";
 import { PositionNotices } from "../../components/location/PositionNotices";
 import { SpotMap } from "../../components/map/SpotMap";
-import { Button, DividedList, ListRow, Notice, Section, TextField } from "../../components/ui";
+import {
+  Button,
+  DividedList,
+  ListRow,
+  Notice,
+  Section,
+  Text,
+  TextField,
+} from "../../components/ui";
 import { NewWaypointSheet } from "../../components/waypoints/NewWaypointSheet";
 import { RADIUS } from "../../theme/tokens";
 
@@ -36,14 +44,19 @@ function AcceptedFormats(): ReactNode {
 }
 
 function SpotPreview({ position }: { position: LatLon }): ReactNode {
+  const coordinates = formatDecimalDegrees(position);
   return (
     <>
       <PositionNotices position={position} />
-      <View style={styles.map}>
-        <SafeAreaInsetsContext value={NO_INSETS}>
-          <SpotMap position={position} label={formatDecimalDegrees(position)} />
-        </SafeAreaInsetsContext>
-      </View>
+      {isInsideBounds(position, AREA_BOUNDS) ? (
+        <View style={styles.map}>
+          <SafeAreaInsetsContext value={NO_INSETS}>
+            <SpotMap position={position} label={coordinates} />
+          </SafeAreaInsetsContext>
+        </View>
+      ) : (
+        <Text variant="heading">{coordinates}</Text>
+      )}
       <OffsetCard position={position} />
     </>
   );
@@ -67,7 +80,9 @@ export function EnterCoordinatesScreen(): ReactNode {
 
   function submitText(): void {
     setIsErrorVisible(true);
-    setIsNaming(position !== null);
+    if (!position) return;
+    Keyboard.dismiss();
+    setIsNaming(true);
   }
 
   return (
@@ -111,7 +126,7 @@ export function EnterCoordinatesScreen(): ReactNode {
       {position && isNaming && (
         <NewWaypointSheet
           position={position}
-          name={name}
+          suggestedName={name}
           onCreated={({ id }) => router.replace(`/waypoint/${id}`)}
           onClose={() => setIsNaming(false)}
         />

@@ -27,7 +27,7 @@ export function WaypointDetailScreen(): ReactNode {
 
   if (!waypoint) {
     return (
-      <Screen title={t("waypoints.drop")}>
+      <Screen title={t("waypoints.missingHeader")}>
         <EmptyState icon="map-marker-remove-outline" title={t("waypoints.missingTitle")}>
           <Button label={t("common.openMap")} onPress={navigateToMap} />
         </EmptyState>

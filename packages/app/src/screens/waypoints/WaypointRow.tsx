@@ -1,13 +1,18 @@
 import type { Waypoint } from "@slipface/shared/schemas";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { DistanceLabel } from "../../components/location/DistanceLabel";
 import { Card, PinBadge, Text, Touchable } from "../../components/ui";
 import { useLayout } from "../../hooks/useLayout";
 import { formatDateTime } from "../../i18n/dates";
 import { WAYPOINT_PIN_COLORS } from "../../theme/colors";
 import { SPACING } from "../../theme/tokens";
+
+function openWaypoint({ id }: Waypoint): void {
+  Keyboard.dismiss();
+  router.navigate(`/waypoint/${id}`);
+}
 
 export const WaypointRow = memo(function WaypointRow({
   waypoint,
@@ -16,11 +21,13 @@ export const WaypointRow = memo(function WaypointRow({
 }): ReactNode {
   const { hasLargeText } = useLayout();
   return (
-    <Touchable onPress={() => router.navigate(`/waypoint/${waypoint.id}`)} style={styles.row}>
+    <Touchable onPress={() => openWaypoint(waypoint)} style={styles.row}>
       <Card style={styles.card}>
         <PinBadge icon="map-marker" color={WAYPOINT_PIN_COLORS[waypoint.color]} size={44} />
         <View style={styles.text}>
-          <Text variant="bodyStrong">{waypoint.name}</Text>
+          <Text testID="waypoint-name" variant="bodyStrong">
+            {waypoint.name}
+          </Text>
           <Text variant="caption" color="mutedText" numberOfLines={1}>
             {waypoint.note || formatDateTime(waypoint.createdAt)}
           </Text>
@@ -33,7 +40,7 @@ export const WaypointRow = memo(function WaypointRow({
 });
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
+  row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   card: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,23 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
-import type { Waypoint } from "@slipface/shared/schemas";
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/layout";
 import { RiderCenteredMap } from "../../components/map/ActivityMap";
 import { Button, ButtonRow, EmptyState } from "../../components/ui";
+import { useDropWaypoint } from "../../components/waypoints/useDropWaypoint";
 import { useAppStore } from "../../hooks/useAppStore";
-import { useServices } from "../../hooks/useServices";
-import { dropWaypoint } from "../../services/waypoints/dropWaypoint";
-import { WaypointRow } from "./WaypointRow";
-
-function renderRow({ item }: { item: Waypoint }): ReactElement {
-  return <WaypointRow waypoint={item} />;
-}
+import { WaypointList } from "./WaypointList";
 
 export function WaypointsScreen(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
+  const dropWaypoint = useDropWaypoint();
   const waypoints = useAppStore("waypoints", (state) => state.waypoints);
   return (
     <Screen
@@ -26,11 +19,7 @@ export function WaypointsScreen(): ReactNode {
       sideMap={<RiderCenteredMap />}
       footer={
         <ButtonRow>
-          <Button
-            icon="map-marker-plus"
-            label={t("waypoints.dropHere")}
-            onPress={() => void dropWaypoint(services)}
-          />
+          <Button icon="map-marker-plus" label={t("waypoints.dropHere")} onPress={dropWaypoint} />
           <Button
             variant="secondary"
             label={t("waypoints.coordinates.title")}
@@ -46,13 +35,7 @@ export function WaypointsScreen(): ReactNode {
           message={t("waypoints.emptyMessage")}
         />
       ) : (
-        // A new waypoint is inserted first, and must not land above the visible rows.
-        <FlashList
-          data={waypoints}
-          keyExtractor={({ id }) => id}
-          renderItem={renderRow}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
+        <WaypointList waypoints={waypoints} />
       )}
     </Screen>
   );

@@ -1,5 +1,11 @@
 import type { LatLon } from "@slipface/shared/geo";
-import { waypointFieldsSchema, type Waypoint, type WaypointFields } from "@slipface/shared/schemas";
+import {
+  MAX_WAYPOINT_NAME_LENGTH,
+  MAX_WAYPOINT_NOTE_LENGTH,
+  waypointFieldsSchema,
+  type Waypoint,
+  type WaypointFields,
+} from "@slipface/shared/schemas";
 import { deleteWaypointRow, listWaypoints, upsertWaypoint } from "../../db/waypointRepository";
 import { commitChanges } from "../commitChanges";
 import { stopGuidanceTo } from "../guidance/guidanceService";
@@ -9,12 +15,25 @@ export function loadWaypoints({ database, stores }: Services): void {
   stores.waypoints.setState({ waypoints: listWaypoints(database) });
 }
 
-/** Returns the fields of a new waypoint, named with the first free number after the waypoint count. */
-export function getDefaultWaypointFields({ stores, t }: Services): WaypointFields {
+/** Uses the first free number after the count of names. */
+function buildNumberedName({ stores, t }: Services): string {
   const names = new Set(stores.waypoints.getState().waypoints.map(({ name }) => name));
   let number = names.size + 1;
   while (names.has(t("waypoints.defaultName", { number }))) number += 1;
-  return { name: t("waypoints.defaultName", { number }), note: "", color: "orange" };
+  return t("waypoints.defaultName", { number });
+}
+
+/** Counts code points, as the schema does, so that it never splits a surrogate pair. */
+function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join("");
+}
+
+/** Returns valid fields for a new waypoint. A `suggestedName` that is too long is truncated and copied to the note. */
+export function getDefaultWaypointFields(services: Services, suggestedName = ""): WaypointFields {
+  const fullName = suggestedName.trim() || buildNumberedName(services);
+  const name = truncateText(fullName, MAX_WAYPOINT_NAME_LENGTH);
+  const note = name === fullName ? "" : truncateText(fullName, MAX_WAYPOINT_NOTE_LENGTH);
+  return { name, note, color: "orange" };
 }
 
 /** Returns the new waypoint, or null if it could not be stored. */

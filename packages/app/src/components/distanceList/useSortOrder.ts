@@ -18,7 +18,7 @@ interface SortOrder {
 }
 
 /**
- * Keeps rows from moving under a finger: the order changes only when the screen gains focus, on
+ * Keeps rows from moving during a touch: the order changes only when the screen gains focus, on
  * `refreshOrder`, and on the first fix if the list has not been touched.
  */
 export function useSortOrder(): SortOrder {

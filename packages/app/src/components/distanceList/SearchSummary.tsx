@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Divider, Text } from "../../components/ui";
+import { Divider, Text } from "../ui";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
 
-/** Replaces the tabs, at the same height, while a search covers all of them. */
-export function SearchSummary({ matchCount }: { matchCount: number }): ReactNode {
-  const { t } = useTranslation();
-  const summary = t("places.search.matchCount", { count: matchCount });
+/** Replaces the tabs, at the same height, during a search. */
+export function SearchSummary({ summary }: { summary: string }): ReactNode {
   useAnnouncement(summary);
   return (
     <>

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GpsPill } from "../../components/location/GpsPill";
-import { Button } from "../../components/ui";
+import { GpsPill } from "../location/GpsPill";
+import { Button } from "../ui";
 import { useFix } from "../../hooks/useFix";
 import { OverlayFontScale } from "../../providers/ThemeProvider";
-import { FLOATING_SHADOW, RADIUS, SPACING } from "../../theme/tokens";
+import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_SIZE } from "../../theme/tokens";
+
+/** The bottom padding that lets a list's last row scroll clear of ListStatus. */
+export const LIST_STATUS_CLEARANCE = TOUCH_SIZE.regular + SPACING.xl;
 
 function GpsWarning(): ReactNode {
   const { fix, isStale } = useFix();

@@ -1,19 +1,23 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Divider, Text, Touchable } from "../../components/ui";
+import { Divider, Text, Touchable } from "../ui";
 import { useTheme } from "../../providers/ThemeProvider";
 import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
-import { PLACE_TABS, type PlaceTab } from "./placeTabs";
 
-interface PlaceTabBarProps {
-  selectedTab: PlaceTab;
-  onSelect: (tab: PlaceTab) => void;
+interface UnderlinedTabsProps<Tab> {
+  tabs: readonly Tab[];
+  selectedTab: Tab;
+  getLabel: (tab: Tab) => string;
+  onSelect: (tab: Tab) => void;
 }
 
 /** Underlined tabs, which scroll sideways when they do not fit. */
-export function PlaceTabBar({ selectedTab, onSelect }: PlaceTabBarProps): ReactNode {
-  const { t } = useTranslation();
+export function UnderlinedTabs<Tab extends string>({
+  tabs,
+  selectedTab,
+  getLabel,
+  onSelect,
+}: UnderlinedTabsProps<Tab>): ReactNode {
   const { colors } = useTheme();
   return (
     <View role="tablist">
@@ -24,7 +28,7 @@ export function PlaceTabBar({ selectedTab, onSelect }: PlaceTabBarProps): ReactN
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
       >
-        {PLACE_TABS.map((tab) => {
+        {tabs.map((tab) => {
           const isSelected = tab === selectedTab;
           return (
             <Touchable
@@ -35,7 +39,7 @@ export function PlaceTabBar({ selectedTab, onSelect }: PlaceTabBarProps): ReactN
               style={[styles.tab, { borderColor: isSelected ? colors.primary : "transparent" }]}
             >
               <Text variant="captionStrong" color={isSelected ? "text" : "mutedText"}>
-                {t(`places.tabs.${tab}`)}
+                {getLabel(tab)}
               </Text>
             </Touchable>
           );

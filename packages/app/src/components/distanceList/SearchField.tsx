@@ -1,17 +1,18 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
-import { Icon, IconButton } from "../../components/ui";
+import { Icon, IconButton } from "../ui";
 import { useTheme } from "../../providers/ThemeProvider";
 import { RADIUS, SPACING, TOUCH_SIZE } from "../../theme/tokens";
 import { getTextStyle } from "../../theme/typography";
 
 interface SearchFieldProps {
+  label: string;
   query: string;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, query, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -22,8 +23,8 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
       <Icon name="magnify" color="mutedText" />
       <TextInput
         role="searchbox"
-        aria-label={t("places.search.label")}
-        placeholder={t("places.search.label")}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={colors.mutedText}
         value={query}
         onChangeText={onChange}

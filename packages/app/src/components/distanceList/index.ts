@@ -1,0 +1,3 @@
+export * from "./ListFilters";
+export * from "./ListStatus";
+export * from "./useListControls";

@@ -1,0 +1,65 @@
+import { offsetPosition } from "@slipface/shared/geo";
+import { filterWaypoints, sortWaypoints } from "../../src/services/waypoints/waypointQueries";
+import {
+  createWaypoint,
+  getDefaultWaypointFields,
+} from "../../src/services/waypoints/waypointService";
+import { OPEN_DUNES } from "../support/positions";
+import { createTestPhone } from "../support/testPhone";
+
+const WAYPOINTS = [
+  { name: "Waypoint 10", note: "", ...offsetPosition(OPEN_DUNES, 200, 0) },
+  { name: "José’s bowl", note: "Lost a flag 🚩", ...offsetPosition(OPEN_DUNES, 300, 0) },
+  { name: "Waypoint 2", note: "", ...offsetPosition(OPEN_DUNES, 100, 0) },
+];
+
+function listNames(waypoints) {
+  return waypoints.map(({ name }) => name);
+}
+
+describe("sortWaypoints", () => {
+  test.each([
+    ["newest", ["Waypoint 10", "José’s bowl", "Waypoint 2"]],
+    ["nearest", ["Waypoint 2", "Waypoint 10", "José’s bowl"]],
+    ["name", ["José’s bowl", "Waypoint 2", "Waypoint 10"]],
+  ])("sorts by %s", (order, expectedNames) => {
+    expect(listNames(sortWaypoints(WAYPOINTS, order, OPEN_DUNES))).toEqual(expectedNames);
+  });
+
+  test("sorts by name when nearest has no origin", () => {
+    expect(sortWaypoints(WAYPOINTS, "nearest", null)[0].name).toBe("José’s bowl");
+  });
+});
+
+describe("filterWaypoints", () => {
+  test.each([
+    ["JOSES", "José’s bowl"],
+    ["flag bowl", "José’s bowl"],
+    ["🚩", "José’s bowl"],
+    ["waypoint2", "Waypoint 2"],
+  ])("%j matches only %s", (query, expectedName) => {
+    expect(listNames(filterWaypoints(WAYPOINTS, query))).toEqual([expectedName]);
+  });
+});
+
+describe("getDefaultWaypointFields", () => {
+  test("skips a number that is in use", async () => {
+    const { services } = await createTestPhone();
+    createWaypoint(services, OPEN_DUNES, { name: "Waypoint 2", note: "", color: "red" });
+
+    expect(getDefaultWaypointFields(services).name).toBe("Waypoint 3");
+  });
+
+  test("ignores a blank suggestedName", async () => {
+    const { services } = await createTestPhone();
+
+    expect(getDefaultWaypointFields(services, " ").name).toBe("Waypoint 1");
+  });
+
+  test("keeps a suggestedName of 40 emoji", async () => {
+    const { services } = await createTestPhone();
+    const name = "🌵".repeat(40);
+
+    expect(getDefaultWaypointFields(services, name)).toMatchObject({ name, note: "" });
+  });
+});
