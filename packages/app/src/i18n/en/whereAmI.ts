@@ -11,6 +11,7 @@ export const whereAmI = {
   atPlace: "At {{name}}",
   staleMessage: "You may have moved since. Say so when you read these out.",
   rangerStation: "Nearest ranger station",
+  rangerHours: "Open Friday to Sunday, mid-October to mid-April.",
   relocated: "Working from {{name}}",
   copy: "Copy",
   copied: "Position copied",

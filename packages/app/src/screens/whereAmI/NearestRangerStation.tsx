@@ -5,11 +5,11 @@ import {
   getPlacePosition,
 } from "@slipface/catalog";
 import type { LocationFix } from "@slipface/shared/location";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DistanceLabel } from "../../components/location/DistanceLabel";
-import { ListRow, Section } from "../../components/ui";
+import { openPlace } from "../../components/places/openPlace";
+import { ListRow, Section, Text } from "../../components/ui";
 
 export function NearestRangerStation({ fix }: { fix: LocationFix }): ReactNode {
   const { t } = useTranslation();
@@ -22,8 +22,11 @@ export function NearestRangerStation({ fix }: { fix: LocationFix }): ReactNode {
         title={station.name}
         subtitle={temporarySite && t("whereAmI.relocated", { name: temporarySite.name })}
         trailing={<DistanceLabel position={getPlacePosition(station, fix.t)} />}
-        onPress={() => router.navigate(`/place/${station.id}`)}
+        onPress={() => openPlace(station)}
       />
+      <Text variant="caption" color="mutedText">
+        {t("whereAmI.rangerHours")}
+      </Text>
     </Section>
   );
 }
