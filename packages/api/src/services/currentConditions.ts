@@ -1,11 +1,11 @@
 import { computeDistanceM, type LatLon } from "@slipface/shared/geo";
-import { MINUTE_MS } from "@slipface/shared/units";
-import type { CurrentWeather, HourlyForecast } from "@slipface/shared/weather";
+import {
+  convertHourToConditions,
+  MAX_READING_AGE_MS,
+  type CurrentConditions,
+  type HourlyForecast,
+} from "@slipface/shared/weather";
 import type { Observation } from "../nws/observation";
-
-const MAX_OBSERVATION_AGE_MS = 90 * MINUTE_MS;
-
-type CurrentConditions = Omit<CurrentWeather, "uvIndex">;
 
 function convertObservation(
   observation: Observation,
@@ -29,17 +29,6 @@ function convertObservation(
   };
 }
 
-function convertHour({
-  tempF,
-  condition,
-  windMph,
-  gustMph,
-  windDirDeg,
-}: HourlyForecast): CurrentConditions {
-  const conditions = { tempF, condition, windMph, gustMph, windDirDeg };
-  return { ...conditions, source: "forecast", gustSource: "forecast", station: null };
-}
-
 /** Selects the nearest station with a recent, complete observation, else this hour's forecast. */
 export function selectCurrentConditions(
   observations: Observation[],
@@ -49,12 +38,12 @@ export function selectCurrentConditions(
 ): CurrentConditions | null {
   const currentHour = hourly.find((hour) => Date.parse(hour.startsAt) <= nowMs);
   const measuredConditions = observations
-    .filter(({ observedAt }) => nowMs - Date.parse(observedAt) < MAX_OBSERVATION_AGE_MS)
+    .filter(({ observedAt }) => nowMs - Date.parse(observedAt) < MAX_READING_AGE_MS)
     .sort(
       (left, right) =>
         computeDistanceM(position, left.position) - computeDistanceM(position, right.position),
     )
     .map((observation) => convertObservation(observation, currentHour))
     .find((conditions) => conditions !== null);
-  return measuredConditions ?? (currentHour ? convertHour(currentHour) : null);
+  return measuredConditions ?? (currentHour ? convertHourToConditions(currentHour) : null);
 }

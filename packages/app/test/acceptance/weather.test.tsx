@@ -63,10 +63,10 @@ describe("with the real client, the real server and a loopback NWS", () => {
     expectFullForecast();
 
     const offlineApp = await app.relaunchApp({ initialUrl: "/weather" });
-    await offlineApp.advanceTime(3 * HOUR_MS);
+    await offlineApp.advanceTime(HOUR_MS);
 
     expectFullForecast();
-    expect(screen.getByText("Updated 3 h ago")).toBeVisible();
+    expect(screen.getByText("Updated 1 h ago")).toBeVisible();
   });
 
   test("the app's only request carries the fixed dune point, not the rider's position", async () => {
@@ -86,12 +86,16 @@ describe("with the real client, the real server and a loopback NWS", () => {
 });
 
 describe("the Weather tab", () => {
-  /** The launch refresh succeeds; every later one fails. */
+  const { hourly } = buildWeatherCache();
+
+  /** Only the launch refresh succeeds. Hours are left out unless given, since they are slow to render. */
   async function openWeather(overrides = {}, settings = {}) {
     const phone = await createTestPhone({ settings: { disclaimerAccepted: true, ...settings } });
     phone.devices.clock.advanceTime(FETCHED_AT_MS - START_TIME_MS);
     await phone.restartProcess();
-    phone.devices.weather.source.fetchWeather.mockResolvedValueOnce(buildWeatherCache(overrides));
+    phone.devices.weather.source.fetchWeather.mockResolvedValueOnce(
+      buildWeatherCache({ hourly: [], ...overrides }),
+    );
     return { phone, app: await renderApp(phone, { initialUrl: "/weather" }) };
   }
 
@@ -112,12 +116,41 @@ describe("the Weather tab", () => {
   });
 
   test("lists 24 hours in the rider's units", async () => {
-    await openWeather({}, { units: "metric" });
+    await openWeather({ hourly }, { units: "metric" });
 
     expect(screen.getAllByLabelText(/, gusts 50 kilometers per hour$/)).toHaveLength(24);
     expect(
       screen.getByLabelText(/^Now, Sunny, 18 degrees Celsius, wind 29 kilometers/),
     ).toBeVisible();
+  });
+
+  test("leads with the forecast for this hour once the reading is old", async () => {
+    const { app } = await openWeather({ hourly: hourly.slice(0, 4) });
+
+    await app.advanceTime(3 * HOUR_MS);
+
+    expect(screen.getByLabelText("62 degrees Fahrenheit")).toBeVisible();
+    expect(screen.getByText("Forecast for 3:00 PM today")).toBeVisible();
+  });
+
+  test("leads with today's high, low and top wind after the last saved hour", async () => {
+    const { app } = await openWeather();
+
+    await app.advanceTime(2 * DAY_MS);
+
+    expect(screen.getByLabelText(/^High 74 degrees Fahrenheit, low 47/)).toBeVisible();
+    expect(screen.getByLabelText("Top wind, 12 miles per hour")).toBeVisible();
+  });
+
+  test.each([
+    ["evening", 9],
+    ["early morning", 15],
+  ])("shows the next sunrise in the %s", async (_period, hoursAfterNoon) => {
+    const { app } = await openWeather();
+
+    await app.advanceTime(hoursAfterNoon * HOUR_MS);
+
+    expect(screen.getByText(/^Sunrise 6:4\d$/)).toBeVisible();
   });
 
   test("labels the forecast stale after 24 hours", async () => {
@@ -167,7 +200,7 @@ describe("the Weather tab", () => {
   test("refreshes on a pull", async () => {
     const { phone } = await openWeather();
     phone.devices.weather.source.fetchWeather.mockResolvedValueOnce(
-      buildWeatherCache({ alerts: [buildAlert()] }),
+      buildWeatherCache({ hourly: [], alerts: [buildAlert()] }),
     );
     const [scrollView] = screen.container.queryAll((element) => element.props.refreshControl);
 

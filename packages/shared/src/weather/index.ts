@@ -1,4 +1,5 @@
 export * from "./alerts";
 export * from "./conditionKind";
+export * from "./currentConditions";
 export * from "./weatherCache";
 export * from "./weatherView";

@@ -2,7 +2,6 @@ import {
   computeSunTimes,
   countDaysBetween,
   estimateUvIndex,
-  formatClockTime,
   getLocalTime,
   getUvCategory,
   isSunUp,
@@ -54,18 +53,9 @@ test("returns hour 0 just after local midnight", () => {
   expect(getLocalTime(Date.parse("2027-01-16T08:05:00Z"), DUNES.timeZone)).toEqual({
     date: "2027-01-16",
     hour: 0,
-    minute: 5,
   });
 });
 
 test("counts calendar days across a year boundary", () => {
   expect(countDaysBetween("2026-12-31", "2027-01-02")).toBe(2);
-});
-
-test.each([
-  [0, "12:05", "AM"],
-  [12, "12:05", "PM"],
-  [16, "4:05", "PM"],
-])("formats hour %d as %s %s", (hour, value, unit) => {
-  expect(formatClockTime({ date: "2027-01-15", hour, minute: 5 })).toEqual({ value, unit });
 });

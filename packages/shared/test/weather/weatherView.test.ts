@@ -35,6 +35,30 @@ test("drops past hours and keeps the hour in progress", () => {
   expect(buildViewAtAge(3.5 * HOUR_MS).hourly).toHaveLength(21);
 });
 
+test("keeps a reading that is under 90 minutes old", () => {
+  expect(buildViewAtAge(89 * MINUTE_MS).current.tempF).toBe(71);
+});
+
+test("replaces an older reading with the saved forecast for the current hour", () => {
+  expect(buildViewAtAge(90 * MINUTE_MS)).toMatchObject({
+    current: { tempF: 64, source: "forecast", station: null },
+    currentAt: new Date(FETCHED_AT_MS + HOUR_MS).toISOString(),
+    fallbackDay: null,
+  });
+});
+
+test("falls back to today's forecast after the last saved hour", () => {
+  expect(buildViewAtAge(DAY_MS).fallbackDay?.date).toBe("2027-01-16");
+});
+
+test("keeps the reading and its time after the last saved day", () => {
+  expect(buildViewAtAge(5 * DAY_MS)).toMatchObject({
+    current: { tempF: 71 },
+    currentAt: new Date(FETCHED_AT_MS).toISOString(),
+    fallbackDay: null,
+  });
+});
+
 test("drops an alert when its hazard ends", () => {
   expect(buildViewAtAge(8 * HOUR_MS - 1).alerts).toHaveLength(1);
   expect(buildViewAtAge(8 * HOUR_MS).alerts).toEqual([]);

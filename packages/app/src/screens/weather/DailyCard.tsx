@@ -11,7 +11,7 @@ import { ConditionIcon } from "./ConditionIcon";
 import { ForecastCard } from "./ForecastCard";
 import { useColumnScale } from "./useColumnScale";
 import { STRONG_WIND_MPH, useWindFormatter } from "./useWindFormatter";
-import { countDaysFromToday, formatWeekday } from "./weatherTimes";
+import { formatWeekday } from "./weatherTimes";
 
 /** In points, at the default text size. */
 const COLUMN_WIDTHS = { day: 52, temperature: 32, wind: 58 };
@@ -95,10 +95,10 @@ function DayRow({ day, scale, isToday }: RangeBarProps & { isToday: boolean }): 
 
 export function DailyCard({
   days,
-  nowMs,
+  todayDate,
 }: {
   days: readonly DailyForecast[];
-  nowMs: number;
+  todayDate: string;
 }): ReactNode {
   const { t } = useTranslation();
   const scale = {
@@ -108,16 +108,11 @@ export function DailyCard({
   return (
     <ForecastCard
       title={t("weather.daily", { dayCount: days.length })}
-      legend={t("weather.dailyLegend")}
+      legend={t("weather.topWind")}
     >
       <DividedList>
         {days.map((day) => (
-          <DayRow
-            key={day.date}
-            day={day}
-            scale={scale}
-            isToday={countDaysFromToday(day.date, nowMs) === 0}
-          />
+          <DayRow key={day.date} day={day} scale={scale} isToday={day.date === todayDate} />
         ))}
       </DividedList>
     </ForecastCard>

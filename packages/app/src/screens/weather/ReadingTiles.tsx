@@ -1,18 +1,19 @@
 import { getCompassPoint } from "@slipface/shared/geo";
 import {
   computeSunTimes,
-  formatClockTime,
-  getLocalTime,
+  estimateUvIndex,
   getUvCategory,
+  type SunTimes,
 } from "@slipface/shared/sun";
-import { HOUR_MS, MINUTE_MS } from "@slipface/shared/units";
-import { computeSunValues, type CurrentWeather, type WeatherView } from "@slipface/shared/weather";
+import { DAY_MS, MINUTE_MS, splitDuration } from "@slipface/shared/units";
+import type { CurrentWeather, DailyForecast, WeatherView } from "@slipface/shared/weather";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, Statistic, Text } from "../../components/ui";
 import type { Figure } from "../../i18n/createFormatter";
+import { formatTime } from "../../i18n/dates";
 import { WEATHER_POSITION } from "../../services/weather/weatherPosition";
 import { SPACING } from "../../theme/tokens";
 import { useWindFormatter } from "./useWindFormatter";
@@ -55,22 +56,35 @@ function WindTile({ current, isStale }: { current: CurrentWeather; isStale: bool
   );
 }
 
-function formatClockFigure(epochMs: number): Figure {
-  const { value, unit } = formatClockTime(getLocalTime(epochMs, WEATHER_POSITION.timeZone));
-  const text = `${value} ${unit}`;
+function TopWindTile({ day }: { day: DailyForecast }): ReactNode {
+  const { t } = useTranslation();
+  const formatWind = useWindFormatter();
+  return (
+    <Tile
+      label={t("weather.topWind")}
+      figure={formatWind(day.maxWindMph)}
+      caption={t("weather.today")}
+    />
+  );
+}
+
+function formatTimeFigure(epochMs: number): Figure {
+  const text = formatTime(epochMs);
+  const [value = text, unit = ""] = text.split(" ");
   return { value, unit, text, spoken: text };
 }
 
-/** Returns the time left until sunset or, after it, the time of the next sunrise. */
-function describeDaylight(t: TFunction, sunsetMs: number, nowMs: number): string {
-  const remainingMinutes = Math.ceil((sunsetMs - nowMs) / MINUTE_MS);
-  if (remainingMinutes <= 0) {
-    const { sunriseMs } = computeSunTimes(sunsetMs + 12 * HOUR_MS, WEATHER_POSITION);
-    return t("weather.sunrise", { time: formatClockFigure(sunriseMs).value });
+/** Returns the time left until sunset or, at night, the time of the next sunrise. */
+function describeDaylight(t: TFunction, { sunriseMs, sunsetMs }: SunTimes, nowMs: number): string {
+  if (nowMs >= sunriseMs && nowMs < sunsetMs) {
+    const { hours, minutes } = splitDuration(Math.ceil((sunsetMs - nowMs) / MINUTE_MS) * 60);
+    return hours > 0
+      ? t("weather.inHours", { hours, minutes })
+      : t("weather.inMinutes", { minutes });
   }
-  const hours = Math.floor(remainingMinutes / 60);
-  const minutes = remainingMinutes % 60;
-  return hours > 0 ? t("weather.inHours", { hours, minutes }) : t("weather.inMinutes", { minutes });
+  const nextSunriseMs =
+    nowMs < sunriseMs ? sunriseMs : computeSunTimes(sunsetMs + DAY_MS, WEATHER_POSITION).sunriseMs;
+  return t("weather.sunrise", { time: formatTimeFigure(nextSunriseMs).value });
 }
 
 /** Wind, UV and sunset. The last two are computed on the phone, so they show without a forecast too. */
@@ -82,12 +96,13 @@ export function ReadingTiles({
   nowMs: number;
 }): ReactNode {
   const { t } = useTranslation();
-  const { sunset, uvIndex } = computeSunValues(nowMs, WEATHER_POSITION);
-  const sunsetMs = Date.parse(sunset);
+  const sunTimes = computeSunTimes(nowMs, WEATHER_POSITION);
+  const uvIndex = estimateUvIndex(nowMs, WEATHER_POSITION);
   const uvText = String(Math.round(uvIndex));
   return (
     <View style={styles.row}>
-      {view && <WindTile current={view.current} isStale={view.isStale} />}
+      {view?.fallbackDay && <TopWindTile day={view.fallbackDay} />}
+      {view && !view.fallbackDay && <WindTile current={view.current} isStale={view.isStale} />}
       <Tile
         label={t("weather.uv")}
         figure={{ value: uvText, unit: "", text: uvText, spoken: uvText }}
@@ -95,8 +110,8 @@ export function ReadingTiles({
       />
       <Tile
         label={t("weather.sunset")}
-        figure={formatClockFigure(sunsetMs)}
-        caption={describeDaylight(t, sunsetMs, nowMs)}
+        figure={formatTimeFigure(sunTimes.sunsetMs)}
+        caption={describeDaylight(t, sunTimes, nowMs)}
       />
     </View>
   );

@@ -14,15 +14,11 @@ export function formatWeekday(isoDate: string, width: keyof typeof WEEKDAY_FORMA
   return WEEKDAY_FORMATS[width].format(new Date(isoDate));
 }
 
-export function countDaysFromToday(isoDate: string, nowMs: number): number {
-  return countDaysBetween(getLocalTime(nowMs, AREA_TIME_ZONE).date, isoDate);
-}
-
 /** Formats a timestamp as "8:00 PM today", "8:00 PM Monday" or, a week or more away, with its date. */
 export function formatTimeWithDay(t: TFunction, timestamp: string, nowMs: number): string {
   const time = formatTime(timestamp);
   const { date } = getLocalTime(Date.parse(timestamp), AREA_TIME_ZONE);
-  const dayOffset = countDaysFromToday(date, nowMs);
+  const dayOffset = countDaysBetween(getLocalTime(nowMs, AREA_TIME_ZONE).date, date);
   if (dayOffset === 0) return t("weather.times.today", { time });
   if (dayOffset === 1) return t("weather.times.tomorrow", { time });
   if (dayOffset === -1) return t("weather.times.yesterday", { time });
