@@ -9,9 +9,6 @@ import { INSIDE_WILDERNESS } from "../support/positions";
 import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 
-// expo-router installs Reanimated's mock, whose shared values lack the listeners that a swipeable row needs.
-jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
-
 const CONTENT_URI = "content://documents/document/primary%3ADownload%2FRidge%20line.gpx";
 
 async function renderWithTracks(initialUrl, tracks = [buildTrack()]) {

@@ -1,14 +1,12 @@
-import { AndroidConfig, IOSConfig } from "expo/config-plugins";
+import { AndroidConfig } from "expo/config-plugins";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
 const PROJECT_ROOT = path.resolve(__dirname, "../..");
 
 function readCompactInfoPlist() {
-  return readFileSync(IOSConfig.Paths.getInfoPlistPath(PROJECT_ROOT), "utf8").replace(
-    />\s+</g,
-    "><",
-  );
+  const infoPlist = readFileSync(path.join(PROJECT_ROOT, "ios/Slipface/Info.plist"), "utf8");
+  return infoPlist.replace(/>\s+</g, "><");
 }
 
 test.each(["com.topografix.gpx", "com.google.earth.kml"])(

@@ -9,28 +9,17 @@ import { SPACING } from "../../theme/tokens";
 export function TrackStatisticsCard({ track }: { track: TrackSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatLength, formatSpeed } = useFormatter();
+  const statistics = [
+    { label: t("common.distance"), figure: formatDistance(track.distanceM) },
+    { label: t("tracks.detail.movingTime"), figure: formatDuration(track.movingTimeS) },
+    { label: t("tracks.detail.topSpeed"), figure: formatSpeed(track.topSpeedMps) },
+    { label: t("tracks.detail.climb"), figure: formatLength(track.climbM) },
+  ];
   return (
     <Card style={styles.grid}>
-      <Statistic
-        label={t("common.distance")}
-        figure={formatDistance(track.distanceM)}
-        style={styles.cell}
-      />
-      <Statistic
-        label={t("tracks.detail.movingTime")}
-        figure={formatDuration(track.movingTimeS)}
-        style={styles.cell}
-      />
-      <Statistic
-        label={t("tracks.detail.topSpeed")}
-        figure={formatSpeed(track.topSpeedMps)}
-        style={styles.cell}
-      />
-      <Statistic
-        label={t("tracks.detail.climb")}
-        figure={formatLength(track.climbM)}
-        style={styles.cell}
-      />
+      {statistics.map((statistic) => (
+        <Statistic key={statistic.label} {...statistic} style={styles.cell} />
+      ))}
       {track.movingTimeS === null && (
         <Text variant="caption" color="mutedText">
           {t("tracks.detail.noTimes")}
