@@ -1,3 +1,4 @@
+import { DAY_MS } from "@slipface/shared/units";
 import * as Notifications from "expo-notifications";
 import { createCustomNotification, createLiveActivity } from "expo-widgets";
 import { Platform } from "react-native";
@@ -178,14 +179,23 @@ describe("widget publisher", () => {
     buttons: [],
   };
 
+  function listEntryTimesMs(widget) {
+    return widget.updateTimeline.mock.lastCall?.[0].map(({ date }) => date.getTime());
+  }
+
   test("adds a timeline entry at the stale time on iOS only", () => {
     createWidgetPublisher(createFakeClock(0)).publishSnapshot(SNAPSHOT);
 
-    const entryTimesMs = campWidget.updateTimeline.mock.lastCall?.[0].map(({ date }) =>
-      date.getTime(),
+    expect(listEntryTimesMs(campWidget)).toEqual(
+      Platform.select({ ios: [0, 30_000, 30 * DAY_MS] }),
     );
-    expect(entryTimesMs).toEqual(Platform.select({ ios: [0, 30_000] }));
     expect(campWidget.props.content).toEqual(SNAPSHOT.camp);
+  });
+
+  test("extends a timeline with no stale time too, so that iOS does not keep reloading it", () => {
+    createWidgetPublisher(createFakeClock(0)).publishSnapshot(SNAPSHOT);
+
+    expect(listEntryTimesMs(weatherWidget)).toEqual(Platform.select({ ios: [0, 30 * DAY_MS] }));
   });
 
   test("does not reload a widget whose content is unchanged", () => {
@@ -194,6 +204,7 @@ describe("widget publisher", () => {
     publisher.publishSnapshot(SNAPSHOT);
     publisher.publishSnapshot({ ...SNAPSHOT, camp: { headline: "1.2 mi" } });
 
-    expect(weatherWidget.updateSnapshot).toHaveBeenCalledTimes(1);
+    const methodName = Platform.select({ ios: "updateTimeline", android: "updateSnapshot" });
+    expect(weatherWidget[methodName]).toHaveBeenCalledTimes(1);
   });
 });

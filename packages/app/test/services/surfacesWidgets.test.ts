@@ -111,12 +111,12 @@ describe("reload budget", () => {
     expect((await getSnapshot(phone)).camp.headline).toBe("0.6 mi");
   });
 
-  test("refreshes the position every 10 minutes of a locked ride", async () => {
+  test("refreshes the position every 15 minutes of a locked 8-hour ride", async () => {
     const phone = await createLockedPhone();
 
-    await deliverFixEachMinute(phone, 60);
+    await deliverFixEachMinute(phone, 8 * 60);
 
-    expect(phone.devices.surfaces.widgets.publishSnapshot).toHaveBeenCalledTimes(6);
+    expect(phone.devices.surfaces.widgets.publishSnapshot).toHaveBeenCalledTimes(32);
   });
 
   test("stays within 40 reloads over a whole locked day", async () => {

@@ -1,11 +1,11 @@
-import { DAY_MS, MINUTE_MS } from "@slipface/shared/units";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@slipface/shared/units";
 import type { Services } from "../types";
 import { buildWidgetSnapshot } from "./buildWidgetSnapshot";
 
-// iOS grants a widget 40 to 70 background reloads a day. These allow at most 24 + 16.
-const MAX_FAST_REFRESH_COUNT = 24;
-const FAST_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
-const SLOW_REFRESH_INTERVAL_MS = 90 * MINUTE_MS;
+// iOS grants a widget 40 to 70 background reloads a day. These allow 32 for an 8-hour ride, and 8 more.
+const MAX_FAST_REFRESH_COUNT = 32;
+const FAST_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
+const SLOW_REFRESH_INTERVAL_MS = 3 * HOUR_MS;
 
 /** A change in any of these is published at once. Leaving the app is one: the widgets come into view. */
 function listInputs({ stores }: Services): unknown[] {
