@@ -1,10 +1,11 @@
 import type { GuidanceTarget } from "@slipface/shared/guidance";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { GuidanceContent } from "../services/surfaces/surfaceDevices";
 
 /** What was last sent to the lock screen. */
 export interface SentGuidance {
   target: GuidanceTarget;
-  contentJson: string;
+  content: GuidanceContent;
   sentAtMs: number;
 }
 

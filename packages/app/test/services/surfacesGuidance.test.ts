@@ -14,6 +14,8 @@ import {
   guideToCamp,
 } from "./surfacesSupport";
 
+const HALFWAY_POSITION = offsetPosition(OPEN_DUNES, 0, 1000);
+
 async function reopenApp({ devices }) {
   devices.lifecycle.setIsActive(false);
   devices.lifecycle.setIsActive(true);
@@ -39,7 +41,7 @@ describe("updates", () => {
     const phone = await createGuidingPhone();
     startSession(phone.services);
     await phone.deliverFix({
-      ...offsetPosition(OPEN_DUNES, 0, 1000),
+      ...HALFWAY_POSITION,
       t: phone.devices.clock.getNowMs() + 100,
     });
 
@@ -59,13 +61,22 @@ describe("updates", () => {
     expect(getSurface(phone).update).not.toHaveBeenCalled();
   });
 
+  test("postpones the stale time every 10 s at a standstill", async () => {
+    const phone = await createGuidingPhone();
+
+    for (let index = 0; index < 30; index += 1) await phone.deliverFix();
+
+    expect(getSurface(phone).update).toHaveBeenCalledTimes(3);
+    expect(getSurface(phone).content.staleAtMs).toBe(phone.devices.clock.getNowMs() + 30_000);
+  });
+
   test("finishes the update before a locked phone's delivery resolves", async () => {
     const phone = await createGuidingPhone();
     const onUpdated = jest.fn();
     getSurface(phone).update.mockImplementation(() => flushPromises().then(onUpdated));
     phone.devices.lifecycle.setIsActive(false);
 
-    await phone.deliverFix();
+    await phone.deliverFix(HALFWAY_POSITION);
 
     expect(onUpdated).toHaveBeenCalledTimes(1);
   });
@@ -133,7 +144,7 @@ describe("lifecycle", () => {
     getSurface(phone).start.mockRejectedValue(new Error("refused"));
     await guideToCamp(phone);
 
-    await phone.deliverFix();
+    await phone.deliverFix(HALFWAY_POSITION);
 
     expect(getSurface(phone).start).toHaveBeenCalledTimes(1);
     expect(getSurface(phone).update).not.toHaveBeenCalled();
@@ -152,7 +163,7 @@ describe("lifecycle", () => {
   test("does not restart a dismissed surface when the app is opened", async () => {
     const phone = await createGuidingPhone();
     getSurface(phone).update.mockRejectedValue(new Error("dismissed"));
-    await phone.deliverFix();
+    await phone.deliverFix(HALFWAY_POSITION);
 
     await reopenApp(phone);
 

@@ -4,6 +4,18 @@ import { buildGuidanceContent } from "./buildGuidanceContent";
 import type { GuidanceContent } from "./surfaceDevices";
 
 const MIN_UPDATE_INTERVAL_MS = SECOND_MS;
+/** Fixes at a standstill change only `staleAtMs`, and every update costs a native render. */
+const MIN_STALE_TIME_CHANGE_MS = 10 * SECOND_MS;
+
+function hasContentChanged(
+  { staleAtMs: sentStaleAtMs, ...sentFields }: GuidanceContent,
+  { staleAtMs, ...fields }: GuidanceContent,
+): boolean {
+  return (
+    JSON.stringify(fields) !== JSON.stringify(sentFields) ||
+    Math.abs((staleAtMs ?? 0) - (sentStaleAtMs ?? 0)) >= MIN_STALE_TIME_CHANGE_MS
+  );
+}
 
 async function startGuidanceSurface(
   { devices, stores }: Services,
@@ -44,10 +56,9 @@ export async function syncGuidanceSurface(services: Services): Promise<void> {
   if (isThrottled || (isStarted && isGuidanceRefused)) return;
 
   const content = buildGuidanceContent(services);
-  const contentJson = JSON.stringify(content);
-  if (!content || (isStarted && contentJson === sent.contentJson)) return;
+  if (!content || (isStarted && !hasContentChanged(sent.content, content))) return;
 
-  stores.surfaces.setState({ guidance: { target, contentJson, sentAtMs: nowMs } });
+  stores.surfaces.setState({ guidance: { target, content, sentAtMs: nowMs } });
   if (isStarted) await devices.surfaces.guidance.update(content);
   else await startGuidanceSurface(services, content);
 }
