@@ -3,7 +3,7 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 import { resolveActionRoute } from "../../src/navigation/actionRoute";
 import { parseWidgetLink } from "../../src/services/externalActions/actionLinks";
 import { handleExternalAction } from "../../src/services/externalActions/handleExternalAction";
-import { findVoiceDestination } from "../../src/services/externalActions/voiceDestinations";
+import { matchVoiceDestinations } from "../../src/services/externalActions/voiceDestinations";
 import { pauseRecording, stopRecording } from "../../src/services/recording/recordingService";
 import { startSession } from "../../src/services/startSession";
 import { OPEN_DUNES } from "../support/positions";
@@ -144,10 +144,27 @@ describe("navigate", () => {
   });
 
   test("finds every catalog place by its spoken name", () => {
-    expect(PLACES.map(({ name }) => findVoiceDestination(name).id)).toEqual(
-      PLACES.map(({ id }) => id),
-    );
+    expect(PLACES.flatMap(({ name }) => matchVoiceDestinations(name))).toEqual(PLACES);
   });
+
+  test.each(["Camp.", "my campsite"])("resolves %j to the rider's camp", (name) => {
+    expect(matchVoiceDestinations(name)).toEqual(["camp"]);
+  });
+
+  test.each(["the ranger station", "medical aid"])(
+    "asks the rider to pick when %j is ambiguous",
+    async (destination) => {
+      const phone = await createTestPhone();
+
+      await sendRequest(phone, "navigate", { destination });
+
+      expect(getTarget(phone)).toBeNull();
+      expect(getSession(phone)).toMatchObject({
+        pendingRoute: "/places",
+        pendingToast: { message: `More than one place matches “${destination}”. Pick one.` },
+      });
+    },
+  );
 
   test("gives the assistant camp and the whole catalog at launch", async () => {
     const phone = await createTestPhone();

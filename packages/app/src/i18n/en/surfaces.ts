@@ -20,6 +20,7 @@ export const surfaces = {
     alreadyRecording: "Already recording",
     unsavedRide: "Your last ride isn't saved yet",
     unknownPlace: "No place called “{{name}}”",
+    ambiguousPlace: "More than one place matches “{{name}}”. Pick one.",
   },
   confirm: {
     message: "A link or shortcut asked for this. Nothing happens unless you say so.",

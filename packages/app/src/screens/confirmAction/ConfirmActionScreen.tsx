@@ -12,7 +12,7 @@ import {
   type ExternalAction,
 } from "../../services/externalActions/externalAction";
 import { runExternalAction } from "../../services/externalActions/runExternalAction";
-import { findVoiceDestination } from "../../services/externalActions/voiceDestinations";
+import { matchVoiceDestinations } from "../../services/externalActions/voiceDestinations";
 import { requestRoute } from "../../services/routeRequests";
 import { NotFoundScreen } from "../errors/NotFoundScreen";
 
@@ -23,7 +23,7 @@ interface Question {
   confirmLabel: string;
 }
 
-/** Returns null for an unknown destination, so that a link cannot put its own text on the screen. */
+/** Returns null unless one destination matches, so that a link cannot put its own text on the screen. */
 function describeAction(t: TFunction, action: ExternalAction, hasCamp: boolean): Question | null {
   switch (action.name) {
     case "mark-camp":
@@ -48,8 +48,8 @@ function describeAction(t: TFunction, action: ExternalAction, hasCamp: boolean):
         confirmLabel: t("recording.start"),
       };
     case "navigate": {
-      const destination = findVoiceDestination(action.destination);
-      if (!destination) return null;
+      const [destination, ...otherDestinations] = matchVoiceDestinations(action.destination);
+      if (!destination || otherDestinations.length > 0) return null;
       const name = destination === "camp" ? t("camp.name") : destination.name;
       return {
         icon: "navigation",

@@ -11,7 +11,7 @@ import { showToast } from "../toasts";
 import type { Services } from "../types";
 import { dropWaypoint } from "../waypoints/dropWaypoint";
 import type { ExternalAction } from "./externalAction";
-import { findVoiceDestination } from "./voiceDestinations";
+import { matchVoiceDestinations } from "./voiceDestinations";
 
 /** Never stops a ride, since the button may have been pressed in a pocket. */
 async function recordRide(services: Services): Promise<void> {
@@ -52,11 +52,14 @@ function guideToPlace(services: Services, place: Place): Promise<void> {
 }
 
 async function navigateTo(services: Services, name: string): Promise<void> {
-  const destination = findVoiceDestination(name);
+  const [destination, ...otherDestinations] = matchVoiceDestinations(name);
   if (destination === "camp") return guideToCamp(services);
-  if (destination) return guideToPlace(services, destination);
+  if (destination && otherDestinations.length === 0) return guideToPlace(services, destination);
 
-  if (name) showToast(services, { message: services.t("surfaces.actions.unknownPlace", { name }) });
+  const messageKey = destination
+    ? "surfaces.actions.ambiguousPlace"
+    : "surfaces.actions.unknownPlace";
+  if (name) showToast(services, { message: services.t(messageKey, { name }) });
   requestRoute(services, "/places");
 }
 
