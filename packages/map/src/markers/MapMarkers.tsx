@@ -1,14 +1,17 @@
+import { computeDistanceM, type LatLon } from "@slipface/shared/geo";
 import { memo, useMemo, type ReactElement } from "react";
+import { computeMetersPerPoint } from "../camera/projection";
 import type { Camera } from "../camera/useCamera";
 import { projectClosure } from "../labels/closureLabels";
 import { projectRoad } from "../labels/roadLabels";
-import type { MapStrings, MapViewProps } from "../types";
+import type { MapPin, MapStrings, MapViewProps } from "../types";
 import { useStableCallback } from "../useStableCallback";
-import type { AnchorComponent } from "./anchor";
+import { getPinZIndex, MARKER_Z_INDEX, type AnchorComponent } from "./anchor";
 import { indexPins } from "./clustering";
 import { ClusterMarker } from "./ClusterMarker";
 import { LabelMarker } from "./LabelMarker";
 import { layOutMarkers } from "./layOutMarkers";
+import { RIDER_DIAMETER } from "./markerSizes";
 import { PinMarker } from "./PinMarker";
 import { RiderMarker } from "./RiderMarker";
 
@@ -16,6 +19,13 @@ interface MapMarkersProps {
   Anchor: AnchorComponent;
   camera: Camera;
   mapProps: MapViewProps;
+}
+
+function isRiderCovered(rider: LatLon, pins: readonly MapPin[], zoom: number): boolean {
+  const radiusM = (RIDER_DIAMETER / 2) * computeMetersPerPoint(zoom, rider.lat);
+  return pins.some(
+    (pin) => getPinZIndex(pin) > MARKER_Z_INDEX.rider && computeDistanceM(pin, rider) < radiusM,
+  );
 }
 
 /** Every marker and label of a map, for either renderer. */
@@ -42,6 +52,7 @@ export function MapMarkers({ Anchor, camera, mapProps }: MapMarkersProps): React
           Anchor={Anchor}
           rider={rider}
           mapHeadingDeg={courseDeg ?? camera.layoutPose.headingDeg}
+          isCovered={isRiderCovered(rider, pins, camera.layoutPose.zoom)}
           accessibilityLabel={strings.rider}
         />
       )}

@@ -2,7 +2,7 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { memo, type ReactElement } from "react";
 import { MAP_COLORS } from "../styles";
 import type { MapPin } from "../types";
-import { MARKER_Z_INDEX, type AnchorComponent } from "./anchor";
+import { getPinZIndex, type AnchorComponent } from "./anchor";
 import { Disc } from "./Disc";
 import { getPinDiameter, TOUCH_TARGET_SIZE } from "./markerSizes";
 
@@ -19,7 +19,7 @@ export const PinMarker = memo(function PinMarker({
   pin,
   onPress,
 }: PinMarkerProps): ReactElement {
-  const zIndex = pin.icon && !pin.canCluster ? MARKER_Z_INDEX.standalonePin : MARKER_Z_INDEX.pin;
+  const zIndex = getPinZIndex(pin);
   return (
     <Anchor
       key={zIndex}

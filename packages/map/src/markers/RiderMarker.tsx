@@ -4,7 +4,10 @@ import { MAP_COLORS } from "../styles";
 import type { MapRider } from "../types";
 import { MARKER_Z_INDEX, type AnchorComponent } from "./anchor";
 import { Disc } from "./Disc";
-import { HEADING_CONE_RADIUS, PIN_DIAMETER, RIDER_DIAMETER } from "./markerSizes";
+import { COVERED_RIDER_DIAMETER, HEADING_CONE_RADIUS, RIDER_DIAMETER } from "./markerSizes";
+
+/** Room for the dot's shadow, in points. */
+const SHADOW_MARGIN = 4;
 
 /** A 56° sector that points up from the center of its frame. */
 const HEADING_CONE = (
@@ -24,14 +27,17 @@ interface RiderMarkerProps {
   Anchor: AnchorComponent;
   rider: MapRider;
   mapHeadingDeg: number;
+  /** True while a pin lies on top of the dot. */
+  isCovered: boolean;
   accessibilityLabel: string;
 }
 
 /** The cone is a separate marker below the pins, so that its large frame takes no tap from them. */
 export function RiderMarker(props: RiderMarkerProps): ReactElement {
-  const { Anchor, rider, mapHeadingDeg, accessibilityLabel } = props;
+  const { Anchor, rider, mapHeadingDeg, isCovered, accessibilityLabel } = props;
   const { lat, lon, headingDeg, isStale } = rider;
   const color = isStale ? MAP_COLORS.staleRider : MAP_COLORS.rider;
+  const diameter = isCovered ? COVERED_RIDER_DIAMETER : RIDER_DIAMETER;
   return (
     <>
       {headingDeg !== null && !isStale && (
@@ -46,13 +52,15 @@ export function RiderMarker(props: RiderMarkerProps): ReactElement {
         </Anchor>
       )}
       <Anchor
+        // MapKit's marker view never shrinks, so each size is a marker of its own.
+        key={diameter}
         lat={lat}
         lon={lon}
         zIndex={MARKER_Z_INDEX.rider}
         appearanceKey={color}
         accessibilityLabel={accessibilityLabel}
       >
-        <Disc diameter={RIDER_DIAMETER} frameSize={PIN_DIAMETER} color={color} />
+        <Disc diameter={diameter} frameSize={diameter + 2 * SHADOW_MARGIN} color={color} />
       </Anchor>
     </>
   );

@@ -1,5 +1,6 @@
 import type { LatLon } from "@slipface/shared/geo";
 import type { ComponentType, ReactNode } from "react";
+import type { MapPin } from "../types";
 
 export interface AnchorProps extends LatLon {
   /** Constant for the life of an anchor. */
@@ -25,3 +26,7 @@ export const MARKER_Z_INDEX = {
   rider: 103,
   standalonePin: 104,
 } as const;
+
+export function getPinZIndex(pin: MapPin): number {
+  return pin.icon && !pin.canCluster ? MARKER_Z_INDEX.standalonePin : MARKER_Z_INDEX.pin;
+}
