@@ -11,3 +11,14 @@ defineState("error-storage-full", async (app) => {
   await app.pressButton("Mark Camp");
   await app.expectText("Couldn't save");
 });
+
+defineScreen("error-boundary", async (app) => {
+  await app.openApp();
+  await app.expectText("Mark Camp");
+  await app.page.evaluate(() => {
+    // React logs the error that the boundary catches.
+    console.error = () => {};
+    globalThis.slipface.services.stores.waypoints.setState({ waypoints: null });
+  });
+  await app.expectText("Something went wrong");
+});

@@ -1,6 +1,8 @@
 import { defineScreen, defineState } from "../support/defineScreenshots";
 
 const INSIDE_WILDERNESS = { lat: 32.992, lon: -115.135 };
+const NORTH_OF_WILDERNESS = { lat: 33.045, lon: -115.115 };
+const NEAR_BORDER = { lat: 32.72, lon: -114.9 };
 
 defineScreen("map", (app) => app.openApp({ hasSampleData: true }));
 
@@ -40,7 +42,15 @@ defineScreen("map-guidance", async (app) => {
   await app.pressButton("Map");
 });
 
+defineScreen("map-crossing", async (app) => {
+  await app.openApp({ hasSampleData: true, simulator: { position: NORTH_OF_WILDERNESS } });
+  await app.pressButton(/^Go to camp/);
+  await app.pressButton("Map");
+});
+
 defineScreen("map-legend", async (app) => {
   await app.openApp();
   await app.pressButton("Legend");
 });
+
+defineState("map-border", (app) => app.openApp({ simulator: { position: NEAR_BORDER } }));

@@ -17,16 +17,16 @@ async function openFreshInstall() {
   return { phone, app: await renderApp(phone) };
 }
 
-async function openMap({ camps = [], ...phoneOptions } = {}) {
+async function openMap({ camps = [], window, ...phoneOptions } = {}) {
   const phone = await createTestPhone(phoneOptions);
   for (const position of camps)
     saveCamp(phone.services, { ...position, markedAt: "2027-01-09T15:00:00.000Z" });
   await phone.deliverFix();
-  return { phone, app: await renderApp(phone) };
+  return { phone, app: await renderApp(phone, { window }) };
 }
 
-async function openGuidanceToCamp(campPosition) {
-  const { phone, app } = await openMap({ camps: [campPosition] });
+async function openGuidanceToCamp(campPosition, window) {
+  const { phone, app } = await openMap({ camps: [campPosition], window });
   await app.pressButton(/^Go to camp/);
   return { phone, app };
 }
@@ -247,6 +247,15 @@ describe("guidance", () => {
         name: /crosses a closed area.*North Algodones Dunes Wilderness/,
       }),
     ).toBeOnTheScreen();
+  });
+
+  test.each([
+    { width: 844, height: 390 },
+    { width: 390, height: 420 },
+  ])("shows the crossing warning in a window of $width by $height", async (window) => {
+    await openGuidanceToCamp(BEYOND_WILDERNESS, window);
+
+    expect(screen.getByRole("alert", { name: /crosses a closed area/ })).toBeOnTheScreen();
   });
 
   test("warns of a hazard line on the way", async () => {

@@ -6,14 +6,14 @@ import { useCrossings } from "../../hooks/useDestination";
 import { joinFeatureNames } from "../../services/closures/areaIndex";
 import { Notice } from "../ui";
 
-/** Warns of the closures, then the hazard lines, between the rider and `destination`. */
-export function CrossingNotices({
-  destination,
-  style,
-}: {
+interface CrossingNoticesProps {
   destination: LatLon;
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
-}): ReactNode {
+}
+
+/** Warns of the closures, then the hazard lines, between the rider and `destination`. */
+export function CrossingNotices({ destination, ...noticeProps }: CrossingNoticesProps): ReactNode {
   const { t } = useTranslation();
   const { closures, hazards } = useCrossings(destination);
   return (
@@ -25,7 +25,7 @@ export function CrossingNotices({
           icon="cancel"
           title={t("closures.crossing")}
           message={joinFeatureNames(closures)}
-          style={style}
+          {...noticeProps}
         />
       )}
       {hazards.length > 0 && (
@@ -33,7 +33,7 @@ export function CrossingNotices({
           isAlert
           tone="warning"
           title={t("closures.hazardCrossing", { names: joinFeatureNames(hazards) })}
-          style={style}
+          {...noticeProps}
         />
       )}
     </>

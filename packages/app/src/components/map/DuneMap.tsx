@@ -5,10 +5,11 @@ import { StatusBar } from "expo-status-bar";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "../../hooks/useLayout";
 import { useServices } from "../../hooks/useServices";
 import { ensureLocationAccess } from "../../services/location/locationAccess";
 import { showToast } from "../../services/toasts";
-import { SPACING } from "../../theme/tokens";
+import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
 import { CameraButtons } from "./CameraButtons";
 import { RiderMapView } from "./RiderMapView";
 import { ScaleBar } from "./ScaleBar";
@@ -23,6 +24,9 @@ const NEXT_CAMERA_MODE: Record<CameraMode, CameraMode> = {
 const NO_LINES: readonly MapLine[] = [];
 /** The column of camera buttons needs this much free height, in points. */
 const MIN_COLUMN_HEIGHT = 272;
+/** With less free height than this, the row of camera buttons would cover the middle of the map. */
+const MIN_UNCOVERED_HEIGHT = 200;
+const BUTTON_ROW_HEIGHT = TOUCH_SIZE.riding + SPACING.md;
 
 export interface DuneMapProps {
   camera: MapCameraControl;
@@ -32,7 +36,9 @@ export interface DuneMapProps {
   /** The heights that the screen's own controls cover, beyond the safe area. */
   topClearance?: number;
   bottomClearance?: number;
-  /** Shown above the scale bar. */
+  /** The width that they cover. It moves the camera's focus, but not the scale bar. */
+  leftClearance?: number;
+  /** Shown next to the scale bar. */
   legendButton?: ReactNode;
   onLongPress?: (position: LatLon) => void;
 }
@@ -48,21 +54,28 @@ export function DuneMap({
   lines = NO_LINES,
   topClearance = 0,
   bottomClearance = 0,
+  leftClearance = 0,
   legendButton,
   onLongPress,
 }: DuneMapProps): ReactNode {
   const { mapRef, initialTarget, mode, setMode } = camera;
   const services = useServices();
   const insets = useSafeAreaInsets();
+  const { isShort } = useLayout();
   const isDimmed = useIsMapDimmed();
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(Infinity);
   const [metersPerPoint, setMetersPerPoint] = useState<number | null>(null);
 
-  const padding = useMemo(
-    () => ({ ...insets, top: insets.top + topClearance, bottom: insets.bottom + bottomClearance }),
-    [insets, topClearance, bottomClearance],
-  );
+  const top = insets.top + topClearance;
+  const bottom = insets.bottom + bottomClearance;
+  const freeHeight = height - top - bottom;
+  const padding = {
+    top,
+    right: insets.right,
+    bottom: bottom + (freeHeight < MIN_UNCOVERED_HEIGHT ? BUTTON_ROW_HEIGHT : 0),
+    left: insets.left + leftClearance,
+  };
   const handleCameraChange = useCallback((nextCamera: MapCamera) => {
     // Three digits are enough for the scale bar, and stay the same while the map only pans.
     setMetersPerPoint(Number(nextCamera.metersPerPoint.toPrecision(3)));
@@ -92,19 +105,14 @@ export function DuneMap({
         onPan={() => setMode("northUp")}
         onCameraChange={handleCameraChange}
       />
-      <View
-        style={[
-          styles.controls,
-          { bottom: padding.bottom, left: padding.left, right: padding.right },
-        ]}
-      >
-        <View style={styles.legend}>
+      <View style={[styles.controls, { bottom, left: insets.left, right: insets.right }]}>
+        <View style={[styles.legend, isShort && styles.legendRow]}>
           {legendButton}
           {metersPerPoint !== null && <ScaleBar metersPerPoint={metersPerPoint} />}
         </View>
         <CameraButtons
           cameraMode={mode}
-          isHorizontal={height - padding.top - padding.bottom < MIN_COLUMN_HEIGHT}
+          isHorizontal={freeHeight < MIN_COLUMN_HEIGHT}
           onZoom={(zoomDelta) => mapRef.current?.zoomBy(zoomDelta)}
           onCycleCameraMode={() => void cycleCameraMode()}
         />
@@ -116,6 +124,7 @@ export function DuneMap({
 const styles = StyleSheet.create({
   map: { flex: 1 },
   legend: { alignItems: "flex-start", gap: SPACING.sm, pointerEvents: "box-none" },
+  legendRow: { flexDirection: "row", alignItems: "flex-end" },
   controls: {
     position: "absolute",
     flexDirection: "row",

@@ -15,6 +15,8 @@ interface NoticeProps {
   icon?: IconName;
   /** Has the screen reader announce the notice when it appears or its title changes. */
   isAlert?: boolean;
+  /** Smaller text and padding, for a notice that takes its room from a map or an arrow. */
+  isCompact?: boolean;
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
 }
@@ -26,6 +28,7 @@ export function Notice({
   tone = "warningTint",
   icon = "alert",
   isAlert = false,
+  isCompact = false,
   action,
   style,
 }: NoticeProps): ReactNode {
@@ -33,11 +36,22 @@ export function Notice({
   const { background, foreground } = TONES[tone];
   useAnnouncement(isAlert ? title : null);
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
-      <View accessible role={isAlert ? "alert" : undefined} style={styles.content}>
-        <Icon name={icon} size={26} color={foreground} />
+    <View
+      style={[
+        styles.notice,
+        isCompact && styles.compactNotice,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      <View
+        accessible
+        role={isAlert ? "alert" : undefined}
+        style={[styles.content, isCompact && styles.compactContent]}
+      >
+        <Icon name={icon} size={isCompact ? 22 : 26} color={foreground} />
         <View style={styles.text}>
-          <Text variant="bodyStrong" color={foreground}>
+          <Text variant={isCompact ? "captionStrong" : "bodyStrong"} color={foreground}>
             {title}
           </Text>
           {message !== undefined && (
@@ -63,7 +77,9 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
+  compactNotice: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   content: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  compactContent: { gap: SPACING.sm },
   text: { flex: 1 },
   action: {
     justifyContent: "center",

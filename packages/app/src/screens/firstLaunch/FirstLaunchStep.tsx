@@ -16,7 +16,13 @@ function BrandPicture(): ReactNode {
     // The picture's sky is dark in both themes.
     <ThemeProvider isDark fontScale={1}>
       <StatusBar style="light" />
-      <Image source={dunePicture} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image
+        source={dunePicture}
+        alt=""
+        contentFit="cover"
+        contentPosition={{ top: "20%", left: "50%" }}
+        style={StyleSheet.absoluteFill}
+      />
       <TopOverlay style={styles.brand}>
         <Image source={appMark} alt="" style={styles.mark} />
         <View style={styles.brandText}>

@@ -7,16 +7,20 @@ import { useHasArrived } from "../../hooks/useDestination";
 import { useOffsetTo } from "../../hooks/useFix";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useHeading } from "../../hooks/useHeading";
-import { useLayout } from "../../hooks/useLayout";
 import type { Destination } from "../../services/guidance/resolveDestination";
 import { SPACING } from "../../theme/tokens";
 import { GuidanceDial } from "./GuidanceDial";
 
+interface GuidanceReadoutProps {
+  destination: Destination;
+  /** Puts the figures beside the arrow instead of below it. */
+  isHorizontal: boolean;
+}
+
 /** The arrow, the distance and bearing, and how far each can be trusted. */
-export function GuidanceReadout({ destination }: { destination: Destination }): ReactNode {
+export function GuidanceReadout({ destination, isHorizontal }: GuidanceReadoutProps): ReactNode {
   const { t } = useTranslation();
   const { formatBearing, formatDistance } = useFormatter();
-  const { isShort } = useLayout();
   const { offset, isStale } = useOffsetTo(destination);
   const heading = useHeading();
   const hasArrived = useHasArrived();
@@ -26,7 +30,7 @@ export function GuidanceReadout({ destination }: { destination: Destination }): 
 
   return (
     <>
-      <View style={[styles.readout, isShort && styles.row]}>
+      <View style={[styles.readout, isHorizontal && styles.row]}>
         <GuidanceDial
           bearingDeg={offset?.bearingDeg ?? null}
           headingDeg={heading?.headingDeg ?? null}
@@ -36,7 +40,7 @@ export function GuidanceReadout({ destination }: { destination: Destination }): 
         <View style={styles.figures}>
           <FigureText
             figure={formatDistance(offset?.distanceM)}
-            size={isShort ? "display" : "hero"}
+            size={isHorizontal ? "display" : "hero"}
             isStale={isStale}
           />
           {hasArrived && (

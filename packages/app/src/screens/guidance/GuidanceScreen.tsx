@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CrossingNotices } from "../../components/guidance/CrossingNotices";
-import { Screen, ScreenFooter } from "../../components/layout";
+import { Screen, ScreenFooter, TopOverlay } from "../../components/layout";
 import { SidePane } from "../../components/layout/SidePane";
-import { LocationAccessNotice } from "../../components/location/LocationAccessNotice";
 import { RiderCenteredMap } from "../../components/map/ActivityMap";
-import { Button, ButtonRow, EmptyState, Text } from "../../components/ui";
+import { Button, ButtonRow, EmptyState } from "../../components/ui";
 import { useDestination, useHasArrived } from "../../hooks/useDestination";
 import { useLayout } from "../../hooks/useLayout";
 import { useServices } from "../../hooks/useServices";
@@ -15,7 +14,7 @@ import { navigateToMap } from "../../navigation/navigate";
 import { OverlayFontScale, useTheme } from "../../providers/ThemeProvider";
 import { stopGuidance } from "../../services/guidance/guidanceService";
 import { SPACING } from "../../theme/tokens";
-import { GuidanceReadout } from "./GuidanceReadout";
+import { GuidancePanel } from "./GuidancePanel";
 
 function GuidanceButtons(): ReactNode {
   const { t } = useTranslation();
@@ -80,19 +79,7 @@ export function GuidanceScreen(): ReactNode {
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <OverlayFontScale>
-            <View accessible role="heading">
-              {!isShort && (
-                <Text variant="label" color="mutedText" align="center">
-                  {t("guidance.straightLineTo")}
-                </Text>
-              )}
-              <Text variant={isShort ? "heading" : "title"} align="center" numberOfLines={2}>
-                {destination.name}
-              </Text>
-            </View>
-            <CrossingNotices destination={destination} style={styles.notice} />
-            <LocationAccessNotice />
-            <GuidanceReadout destination={destination} />
+            <GuidancePanel destination={destination} />
           </OverlayFontScale>
         </ScrollView>
         <ScreenFooter>
@@ -102,6 +89,11 @@ export function GuidanceScreen(): ReactNode {
       {isWide && (
         <SidePane>
           <RiderCenteredMap />
+          {isShort && (
+            <TopOverlay>
+              <CrossingNotices isCompact destination={destination} />
+            </TopOverlay>
+          )}
         </SidePane>
       )}
     </View>
@@ -117,5 +109,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  notice: { paddingVertical: SPACING.sm },
 });

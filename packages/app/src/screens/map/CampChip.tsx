@@ -1,3 +1,4 @@
+import { ARRIVAL_RADIUS_M } from "@slipface/shared/guidance";
 import type { Camp } from "@slipface/shared/schemas";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -10,7 +11,6 @@ import { useOffsetTo } from "../../hooks/useFix";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useServices } from "../../hooks/useServices";
 import { RADIUS, SPACING, TOUCH_SIZE } from "../../theme/tokens";
-import { ARRIVAL_RADIUS_M } from "@slipface/shared/guidance";
 
 /** The way to camp. A press starts guidance; at camp, or without a fix, it opens the camp's details. */
 export function CampChip({ camp }: { camp: Camp }): ReactNode {
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.sm,
     minHeight: TOUCH_SIZE.riding,
+    paddingVertical: SPACING.xs,
     paddingLeft: 6,
     paddingRight: SPACING.lg,
   },

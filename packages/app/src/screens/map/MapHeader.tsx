@@ -49,7 +49,9 @@ export function MapHeader({ onClearanceChange }: MapHeaderProps): ReactNode {
       >
         {targetType === "track" && <FollowBar />}
         {destination && <GuidanceBar destination={destination} />}
-        {destination && <CrossingNotices destination={destination} style={styles.notice} />}
+        {destination && (
+          <CrossingNotices isCompact destination={destination} style={styles.floating} />
+        )}
         <LocationAccessNotice style={styles.notice} />
         <OutsideAreaNotice style={styles.notice} />
         <View style={styles.chips}>
@@ -65,6 +67,7 @@ export function MapHeader({ onClearanceChange }: MapHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   wideOverlay: { flexDirection: "row", alignItems: "flex-start" },
   bars: { flexShrink: 1, gap: SPACING.sm, pointerEvents: "box-none" },
+  floating: { boxShadow: FLOATING_SHADOW },
   notice: { paddingVertical: SPACING.sm, boxShadow: FLOATING_SHADOW },
   chips: {
     flexDirection: "row",

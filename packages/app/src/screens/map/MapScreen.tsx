@@ -1,6 +1,6 @@
 import type { LatLon } from "@slipface/shared/geo";
 import { latLonSchema } from "@slipface/shared/schemas";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,14 +12,22 @@ import { useRiderCamera } from "../../components/map/useRiderCamera";
 import { ButtonRow, IconButton } from "../../components/ui";
 import { DropWaypointButton } from "../../components/waypoints/DropWaypointButton";
 import { NewWaypointSheet } from "../../components/waypoints/NewWaypointSheet";
+import { useAppStore } from "../../hooks/useAppStore";
 import { useLayout } from "../../hooks/useLayout";
 import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
 import { LegendSheet } from "./LegendSheet";
 import { MapHeader } from "./MapHeader";
 
+interface CenterParameters {
+  lat?: string;
+  lon?: string;
+}
+
 /** Centers the map on the `lat` and `lon` route parameters, which "Show on map" sets. */
 function useCenterParameters(camera: MapCameraControl): void {
   const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  // `router.setParams` fails on the first render after a launch by link; the screen's own does not.
+  const navigation = useNavigation<{ setParams: (parameters: CenterParameters) => void }>();
   const centerMap = useEffectEvent((center: LatLon) =>
     camera.moveCamera({ center, zoom: RIDING_ZOOM }),
   );
@@ -27,14 +35,15 @@ function useCenterParameters(camera: MapCameraControl): void {
     const position = latLonSchema.safeParse({ lat: Number(lat), lon: Number(lon) });
     if (!position.success) return;
     centerMap(position.data);
-    router.setParams({ lat: undefined, lon: undefined });
-  }, [lat, lon]);
+    navigation.setParams({ lat: undefined, lon: undefined });
+  }, [lat, lon, navigation]);
 }
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { isWide, panelWidth } = useLayout();
+  const { isWide, isShort, panelWidth } = useLayout();
+  const isGuiding = useAppStore("guidance", ({ target }) => target !== null);
   const camera = useRiderCamera();
   const [headerClearance, setHeaderClearance] = useState(0);
   const [actionsHeight, setActionsHeight] = useState(TOUCH_SIZE.riding + SPACING.md);
@@ -48,6 +57,7 @@ export function MapScreen(): ReactNode {
         camera={camera}
         topClearance={headerClearance}
         bottomClearance={actionsHeight}
+        leftClearance={isWide && isShort && isGuiding ? panelWidth : 0}
         onLongPress={setNewWaypointPosition}
         legendButton={
           <IconButton
