@@ -3,6 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import { expect, test } from "../support/appFixture";
 
 const INSIDE_WILDERNESS = { lat: 33.01, lon: -115.15 };
+const GLAMIS = { lat: 32.997542, lon: -115.071916 };
 
 function getMarker(page: Page, name: string | RegExp): Locator {
   return page.getByTestId("map").getByLabel(name, { exact: true });
@@ -68,4 +69,24 @@ test("a closure that fills the view shows its name", async ({ app, page }) => {
   const label = getMarker(page, "NORTH ALGODONES DUNES WILDERNESS Closed to vehicles");
 
   await expect(label).toBeInViewport({ ratio: 1 });
+});
+
+test("each of three places at one position can be tapped", async ({ app, page }) => {
+  await app.openApp({ route: `/?lat=${GLAMIS.lat}&lon=${GLAMIS.lon}` });
+
+  await getMarker(page, "3 pins, zoom in").first().click();
+
+  for (const name of ["Glamis", "Glamis Beach Store", "Vendor Row"]) {
+    // A trial click fails if another element would receive it.
+    await getMarker(page, name).click({ trial: true });
+  }
+});
+
+test("the simulator panel moves the rider", async ({ app }) => {
+  await app.openApp();
+  await app.pressButton("Open simulator");
+
+  await app.pressButton("Move to: In the wilderness");
+
+  await app.expectText("You are in a closed area");
 });

@@ -25,7 +25,7 @@ function LatestLogLine({ simulator }: { simulator: Simulator }): ReactNode {
   );
 }
 
-/** Collapsed, the simulator is a handle in the screen's left margin. Expanded, it takes space below the app. */
+/** Collapsed, the simulator is a handle on the screen's left edge. Expanded, it takes space below the app. */
 export function SimulatorFrame({
   simulator,
   dependenciesPromise,
@@ -48,7 +48,7 @@ export function SimulatorFrame({
             onPress={() => setIsExpanded(true)}
             style={styles.handle}
           >
-            <Icon name="dots-vertical" size={12} />
+            <Icon name="tune-vertical" size={18} />
           </Touchable>
         )}
         {services && isExpanded && (
@@ -76,9 +76,9 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: "42%",
     justifyContent: "center",
-    width: SPACING.md,
+    width: 28,
     height: 64,
-    backgroundColor: DARK_COLORS.scrim,
+    backgroundColor: DARK_COLORS.card,
     borderTopRightRadius: RADIUS.small,
     borderBottomRightRadius: RADIUS.small,
   },
