@@ -2,5 +2,8 @@ const { projects } = require("../../jest.base.cjs");
 
 // Reading a global in Jest's sandbox is slow, and the pixel loops read these for every pixel.
 const sandboxInjectedGlobals = ["Math", "Number"];
+const globalSetup = "<rootDir>/test/support/globalSetup.cjs";
 
-module.exports = { projects: projects.map((project) => ({ ...project, sandboxInjectedGlobals })) };
+module.exports = {
+  projects: projects.map((project) => ({ ...project, sandboxInjectedGlobals, globalSetup })),
+};

@@ -19,9 +19,7 @@ async function runCommand(): Promise<void> {
   }
 }
 
-try {
-  await runCommand();
-} catch (error) {
+runCommand().catch((error: unknown) => {
   process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
   if (process.exitCode !== 0) console.error(getErrorMessage(error));
-}
+});

@@ -2,7 +2,7 @@ import type { Bounds } from "@slipface/shared/geo";
 import { execFile } from "node:child_process";
 import path from "node:path";
 
-const CLI_PATH = path.join(__dirname, "../../src/cli.ts");
+const CLI_PATH = path.join(__dirname, "../../dist/cli.cjs");
 
 export const COMMAND_TIMEOUT_MS = 120_000;
 
@@ -24,7 +24,7 @@ export function runCommand(
   return new Promise((resolve) => {
     const child = execFile(
       process.execPath,
-      ["--import", "tsx", CLI_PATH, ...commandArguments],
+      [CLI_PATH, ...commandArguments],
       (_error, _stdout, stderr) => resolve({ exitCode: child.exitCode, stderr }),
     );
     signal?.addEventListener("abort", () => child.kill("SIGKILL"));
