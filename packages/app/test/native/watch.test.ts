@@ -29,7 +29,7 @@ function listTargetsEmbedding(productName) {
     .map((target) => target.props.name);
 }
 
-function listLinkedPackages(platform) {
+function readLinkedPackages(platform) {
   const args = [
     "expo-modules-autolinking",
     "react-native-config",
@@ -38,7 +38,7 @@ function listLinkedPackages(platform) {
     platform,
   ];
   const output = execFileSync("npx", args, { cwd: PROJECT_ROOT, encoding: "utf8" });
-  return Object.keys(JSON.parse(output).dependencies);
+  return JSON.parse(output).dependencies;
 }
 
 test("the phone app embeds the watch app", () => {
@@ -126,7 +126,12 @@ test("the watch bundles every place of the catalog", () => {
   );
 });
 
-test("only iOS links the watch library", () => {
-  expect(listLinkedPackages("ios")).toContain("react-native-watch-connectivity");
-  expect(listLinkedPackages("android")).not.toContain("react-native-watch-connectivity");
+test("iOS links the watch library under a name other than the system framework's", () => {
+  const { ios } = readLinkedPackages("ios")["react-native-watch-connectivity"].platforms;
+
+  expect(path.basename(ios.podspecPath)).toBe("RNWatchConnectivity.podspec");
+});
+
+test("Android does not link the watch library", () => {
+  expect(readLinkedPackages("android")).not.toHaveProperty("react-native-watch-connectivity");
 });
