@@ -28,6 +28,11 @@ function listTrackIds() {
   return getState("tracks").tracks.map(({ id }) => id);
 }
 
+/** Restarts the app and waits for its first sync, which start-up does not await. */
+async function restartAndSync(options?) {
+  await Promise.all([watch.waitForContext(), phone.restartProcess(options)]);
+}
+
 describe("rides", () => {
   test("computes the track's statistics from the watch's points", async () => {
     await watch.deliverFile(rideMessage);
@@ -72,7 +77,7 @@ describe("rides", () => {
   test("ignores a ride that the rider has deleted", async () => {
     await watch.deliverFile(rideMessage);
     await deleteTrack(phone.services, rideMessage.id);
-    await phone.restartProcess();
+    await restartAndSync();
 
     await watch.deliverFile(rideMessage);
 
@@ -92,7 +97,7 @@ describe("rides", () => {
   test("stores at launch a ride that arrived just before a kill", async () => {
     watch.addFile(rideMessage);
 
-    await phone.restartProcess({ isActive: false });
+    await restartAndSync({ isActive: false });
 
     expect(listTrackIds()).toEqual([rideMessage.id]);
   });
@@ -114,7 +119,7 @@ describe("rides", () => {
     expect(listTrackIds()).toEqual([]);
     phone.sqlite.run("DROP TRIGGER interrupt");
 
-    await phone.restartProcess();
+    await restartAndSync();
 
     expect(readTrackPoints(phone.services, rideMessage.id)).toMatchObject(rideMessage.points);
     expect(watch.context.acknowledgedIds).toEqual([rideMessage.id]);
@@ -160,7 +165,7 @@ describe("unreadable files", () => {
     await watch.deliverFile(rideMessage, TRUNCATED_RIDE);
 
     dismissUnreadableMessages(phone.services);
-    await phone.restartProcess();
+    await restartAndSync();
 
     expect(getState("watch").unreadableMessages).toEqual([]);
     expect(watch.textsByFileName.size).toBe(1);
@@ -171,9 +176,37 @@ describe("unreadable files", () => {
       throw new Error("EACCES");
     };
 
-    await phone.restartProcess();
+    await restartAndSync();
 
     expect(getState("session").writeError).toContain("EACCES");
+  });
+});
+
+describe("a failing link", () => {
+  function throwLinkError() {
+    throw new Error("Native module failure");
+  }
+
+  test("a read that never ends does not delay start-up", async () => {
+    watch.listInboxFiles = () => [{ name: "id_1.json", readText: () => new Promise(jest.fn()) }];
+
+    await expect(phone.restartProcess()).resolves.toBeUndefined();
+  });
+
+  test("the inbox is scanned at launch when subscribing throws", async () => {
+    watch.setListener = throwLinkError;
+    watch.addFile(rideMessage);
+
+    await restartAndSync();
+
+    expect(listTrackIds()).toEqual([rideMessage.id]);
+  });
+
+  test("camp is marked when sending the context throws", async () => {
+    watch.sendContext = throwLinkError;
+    await phone.restartProcess();
+
+    expect(setCamp(phone.services, OPEN_DUNES)).toBe(true);
   });
 });
 

@@ -7,16 +7,20 @@ import { processInbox } from "./watchInbox";
 import type { WatchLink } from "./watchLink";
 
 function publishContext({ database, devices, stores }: Services, link: WatchLink): void {
-  link.sendContext(
-    buildPhoneContext({
-      nowMs: devices.clock.getNowMs(),
-      settings: stores.settings.getState(),
-      camp: stores.camp.getState().camp,
-      weatherCache: stores.weather.getState().cache,
-      weatherPosition: WEATHER_POSITION,
-      receivedIds: listReceivedIds(database),
-    }),
-  );
+  try {
+    link.sendContext(
+      buildPhoneContext({
+        nowMs: devices.clock.getNowMs(),
+        settings: stores.settings.getState(),
+        camp: stores.camp.getState().camp,
+        weatherCache: stores.weather.getState().cache,
+        weatherPosition: WEATHER_POSITION,
+        receivedIds: listReceivedIds(database),
+      }),
+    );
+  } catch {
+    // The use case that changed a store must not fail. The next sync sends the whole context again.
+  }
 }
 
 /** Stores what the watch has sent, then acknowledges it. A file system error shows the storage banner. */
@@ -30,15 +34,19 @@ async function syncWatch(services: Services, link: WatchLink): Promise<void> {
   publishContext(services, link);
 }
 
-/** Syncs now, then whenever either device has something new. */
-export async function startWatchSync(services: Services): Promise<void> {
+/** Syncs now, then whenever either device has something new. It neither delays nor fails start-up. */
+export function startWatchSync(services: Services): void {
   const { devices, stores } = services;
   const link = devices.watch;
   if (!link) return;
 
   // Overlapping scans would read a file that the other one deletes.
   const enqueueSync = pLimit(1);
-  link.setListener(() => enqueueSync(syncWatch, services, link));
+  try {
+    link.setListener(() => enqueueSync(syncWatch, services, link));
+  } catch {
+    // Without events, the inbox is still scanned at launch and on each return to the foreground.
+  }
   devices.lifecycle.subscribe((isActive) => {
     if (isActive) void enqueueSync(syncWatch, services, link);
   });
@@ -47,5 +55,5 @@ export async function startWatchSync(services: Services): Promise<void> {
   stores.weather.subscribe((state, previousState) => {
     if (state.cache !== previousState.cache) publishContext(services, link);
   });
-  await enqueueSync(syncWatch, services, link);
+  void enqueueSync(syncWatch, services, link);
 }

@@ -7,6 +7,7 @@ export function buildTransferName(message: { id: string }): string {
 
 /** Pass it in `deviceOverrides`, so that its inbox outlasts a restart. */
 export function createFakeWatchLink() {
+  let resolveContextPromise: (() => void) | undefined;
   const link = {
     textsByFileName: new Map<string, string>(),
     context: null,
@@ -18,8 +19,14 @@ export function createFakeWatchLink() {
         readText: async () => text,
         deleteFile: () => void link.textsByFileName.delete(name),
       })),
-    sendContext: (context) => void (link.context = context),
+    sendContext(context) {
+      link.context = context;
+      resolveContextPromise?.();
+    },
     setListener: (listener) => void (link.listener = listener),
+
+    /** Resolves when the next context is sent, which is the last step of a sync. */
+    waitForContext: () => new Promise<void>((resolve) => (resolveContextPromise = resolve)),
 
     /** Puts a file in the inbox without an event, as when the app is killed on its arrival. */
     addFile(message, text = JSON.stringify(message)) {
