@@ -52,6 +52,6 @@ export async function createServices(dependencies: ServiceDependencies): Promise
 
   devices.location.setListener((fixes) => processFixes(services, fixes));
   await syncLocationMode(services);
-  await startWatchSync(services);
+  startWatchSync(services);
   return services;
 }
