@@ -4,7 +4,7 @@ import { MAX_FIX_ACCURACY_M, type LocationFix } from "../location";
 export const ARRIVAL_RADIUS_M = 30;
 const DEPARTURE_RADIUS_M = 75;
 /** Guidance ends after this long at the destination, so that the GPS does not run all night at camp. */
-const ARRIVAL_TIMEOUT_MS = 120_000;
+export const ARRIVAL_TIMEOUT_MS = 120_000;
 
 export interface ArrivalState {
   arrivedAtMs: number | null;
