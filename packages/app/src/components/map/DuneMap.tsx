@@ -26,7 +26,7 @@ const NO_LINES: readonly MapLine[] = [];
 const MIN_COLUMN_HEIGHT = 272;
 /** With less free height than this, the row of camera buttons would cover the middle of the map. */
 const MIN_UNCOVERED_HEIGHT = 200;
-const BUTTON_ROW_HEIGHT = TOUCH_SIZE.riding + SPACING.md;
+const BUTTON_CLEARANCE = TOUCH_SIZE.riding + SPACING.md;
 
 export interface DuneMapProps {
   camera: MapCameraControl;
@@ -70,10 +70,14 @@ export function DuneMap({
   const top = insets.top + topClearance;
   const bottom = insets.bottom + bottomClearance;
   const freeHeight = height - top - bottom;
+  const hasButtonRow = freeHeight < MIN_COLUMN_HEIGHT;
+  // Fitted bounds reach the edges of the view, so they must always clear the camera buttons.
+  const mustClearButtons = "bounds" in initialTarget || freeHeight < MIN_UNCOVERED_HEIGHT;
+  const buttonClearance = mustClearButtons ? BUTTON_CLEARANCE : 0;
   const padding = {
     top,
-    right: insets.right,
-    bottom: bottom + (freeHeight < MIN_UNCOVERED_HEIGHT ? BUTTON_ROW_HEIGHT : 0),
+    right: insets.right + (hasButtonRow ? 0 : buttonClearance),
+    bottom: bottom + (hasButtonRow ? buttonClearance : 0),
     left: insets.left + leftClearance,
   };
   const handleCameraChange = useCallback((nextCamera: MapCamera) => {
