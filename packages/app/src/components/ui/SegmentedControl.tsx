@@ -36,11 +36,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
           >
-            <Text
-              variant={isSelected ? "button" : "bodyStrong"}
-              color={isSelected ? "onPrimary" : "mutedText"}
-              align="center"
-            >
+            <Text variant="button" color={isSelected ? "onPrimary" : "mutedText"} align="center">
               {option.label}
             </Text>
           </Touchable>
