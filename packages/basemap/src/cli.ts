@@ -19,7 +19,9 @@ async function runCommand(): Promise<void> {
   }
 }
 
-runCommand().catch((error: unknown) => {
+try {
+  await runCommand();
+} catch (error) {
   process.exitCode = error instanceof CommanderError ? error.exitCode : 1;
   if (process.exitCode !== 0) console.error(getErrorMessage(error));
-});
+}

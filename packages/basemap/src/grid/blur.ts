@@ -1,7 +1,12 @@
+import { allocateValues } from "./arena";
 import { clamp } from "./interpolation";
 
-function blurRows(values: Float32Array, width: number, radiusPx: number): Float32Array {
-  const blurred = new Float32Array(values.length);
+function blurRows(
+  values: Float32Array,
+  blurred: Float32Array,
+  width: number,
+  radiusPx: number,
+): void {
   const scale = 1 / (2 * radiusPx + 1);
   for (let first = 0; first < values.length; first += width) {
     const last = first + width - 1;
@@ -16,11 +21,14 @@ function blurRows(values: Float32Array, width: number, radiusPx: number): Float3
       sum += added - removed;
     }
   }
-  return blurred;
 }
 
-function blurColumns(values: Float32Array, width: number, radiusPx: number): Float32Array {
-  const blurred = new Float32Array(values.length);
+function blurColumns(
+  values: Float32Array,
+  blurred: Float32Array,
+  width: number,
+  radiusPx: number,
+): void {
   const scale = 1 / (2 * radiusPx + 1);
   const lastRow = values.length / width - 1;
   // One running sum for each column keeps the reads in memory order.
@@ -40,7 +48,6 @@ function blurColumns(values: Float32Array, width: number, radiusPx: number): Flo
       sums[column] = sum - (values[removedStart + column] ?? 0);
     }
   }
-  return blurred;
 }
 
 /**
@@ -48,6 +55,11 @@ function blurColumns(values: Float32Array, width: number, radiusPx: number): Flo
  * depends on the values within 2 * `radiusPx`. `radiusPx` is an integer, and `values` holds no NaN.
  */
 export function blurGrid(values: Float32Array, width: number, radiusPx: number): Float32Array {
-  const horizontal = blurRows(blurRows(values, width, radiusPx), width, radiusPx);
-  return blurColumns(blurColumns(horizontal, width, radiusPx), width, radiusPx);
+  const horizontal = allocateValues(values.length);
+  const blurred = allocateValues(values.length);
+  blurRows(values, horizontal, width, radiusPx);
+  blurColumns(horizontal, blurred, width, radiusPx);
+  blurRows(blurred, horizontal, width, radiusPx);
+  blurColumns(horizontal, blurred, width, radiusPx);
+  return blurred;
 }

@@ -1,16 +1,18 @@
 // A missing pixel is NaN. These are indexed loops because TypedArray.map is several times slower.
 
-export function countMissingValues(values: Float32Array): number {
-  let count = 0;
-  for (let index = 0; index < values.length; index++) {
-    if (Number.isNaN(values[index])) count++;
-  }
-  return count;
+import { allocateValues } from "./arena";
+
+export function hasMissingValue(values: Float32Array): boolean {
+  return values.includes(NaN);
+}
+
+export function hasValidValue(values: Float32Array): boolean {
+  return !values.every(Number.isNaN);
 }
 
 /** Returns 1 for each valid value and 0 for each missing one. */
 export function createValidityMask(values: Float32Array): Float32Array {
-  const mask = new Float32Array(values.length);
+  const mask = allocateValues(values.length);
   for (let index = 0; index < values.length; index++) {
     mask[index] = Number.isNaN(values[index]) ? 0 : 1;
   }
@@ -18,9 +20,10 @@ export function createValidityMask(values: Float32Array): Float32Array {
 }
 
 export function replaceMissingValues(values: Float32Array, replacement: number): Float32Array {
-  const replaced = values.slice();
+  const replaced = allocateValues(values.length);
   for (let index = 0; index < values.length; index++) {
-    if (Number.isNaN(values[index])) replaced[index] = replacement;
+    const value = values[index] ?? NaN;
+    replaced[index] = Number.isNaN(value) ? replacement : value;
   }
   return replaced;
 }

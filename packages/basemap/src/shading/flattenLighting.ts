@@ -1,3 +1,4 @@
+import { allocateValues } from "../grid/arena";
 import { blurGrid } from "../grid/blur";
 import { clamp, lerp, smoothstep } from "../grid/interpolation";
 import type { GroundColors } from "../terrain/types";
@@ -14,7 +15,7 @@ const FLATTENING_STRENGTH = 0.85;
 const MAX_GAIN = 1.35;
 
 function computeLuminances({ red, green, blue }: GroundColors): Float32Array {
-  const luminances = new Float32Array(red.length);
+  const luminances = allocateValues(red.length);
   for (let index = 0; index < luminances.length; index++) {
     // ITU-R BT.601 luma.
     luminances[index] =
@@ -38,7 +39,7 @@ export function flattenLighting(
   if (photographWeights === null) return null;
   const luminances = computeLuminances(colors);
   const meanLuminances = blurGrid(luminances, width, radiusPx);
-  const sandWeights = new Float32Array(luminances.length);
+  const sandWeights = allocateValues(luminances.length);
   for (let index = 0; index < luminances.length; index++) {
     const meanLuminance = meanLuminances[index] ?? 0;
     const sandWeight = smoothstep(ROCK_LUMINANCE, SAND_LUMINANCE, meanLuminance);

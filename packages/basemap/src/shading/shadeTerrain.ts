@@ -1,57 +1,69 @@
 import { clamp, lerp } from "../grid/interpolation";
 import { computeGroundResolutionM, expandGrid, type MercatorGrid } from "../grid/mercator";
-import type { TerrainReader } from "../terrain/types";
+import type { GroundColors, TerrainReader } from "../terrain/types";
 import { flattenLighting } from "./flattenLighting";
 import { HIGHLIGHT_COLOR, SAND_COLOR, SHADOW_COLOR, SLIP_FACE_COLOR, type Color } from "./palette";
 import { computeSlipFaceWeights } from "./slipFaces";
 import { computeGradients, computeMeanHeightsM } from "./surface";
 import { computeTones } from "./tones";
 
-const CHANNELS = ["red", "green", "blue"] as const;
 /** A sigma of 30 m at the dunes. It is in Web Mercator units so that all tiles of a zoom share it. */
 const BLUR_RADIUS = 43;
 const MIN_BLUR_RADIUS_PX = 3;
 const MAX_BLUR_RADIUS_PX = 36;
 const SLIP_FACE_OPACITY = 0.75;
 
-function shadeChannel(
-  values: Float32Array,
-  channel: keyof Color,
-  tones: Float32Array,
-  slipFaceWeights: Float32Array,
-): void {
-  // Shadows and slip faces multiply the ground color, which keeps a photograph's detail in them.
-  const shadowFactor = SHADOW_COLOR[channel] / SAND_COLOR[channel];
-  const slipFaceFactor = SLIP_FACE_COLOR[channel] / SAND_COLOR[channel];
-  const highlight = HIGHLIGHT_COLOR[channel];
-  for (let index = 0; index < values.length; index++) {
-    const ground = values[index] ?? 0;
-    const tone = tones[index] ?? 0;
-    const highlightWeight = (Math.abs(tone) + tone) / 2;
-    const shadowWeight = highlightWeight - tone;
-    const shaded = lerp(ground * lerp(1, shadowFactor, shadowWeight), highlight, highlightWeight);
-    values[index] = lerp(
-      shaded,
-      ground * slipFaceFactor,
-      SLIP_FACE_OPACITY * (slipFaceWeights[index] ?? 0),
-    );
-  }
+/** Shadows and slip faces multiply the ground color, which keeps a photograph's detail in them. */
+interface ChannelTint {
+  shadowFactor: number;
+  slipFaceFactor: number;
+  highlight: number;
 }
 
-/** Copies one channel, without its margin, into interleaved RGB. */
-function interleaveChannel(
-  values: Float32Array,
-  channelIndex: number,
+function createTint(channel: keyof Color): ChannelTint {
+  return {
+    shadowFactor: SHADOW_COLOR[channel] / SAND_COLOR[channel],
+    slipFaceFactor: SLIP_FACE_COLOR[channel] / SAND_COLOR[channel],
+    highlight: HIGHLIGHT_COLOR[channel],
+  };
+}
+
+const RED_TINT = createTint("red");
+const GREEN_TINT = createTint("green");
+const BLUE_TINT = createTint("blue");
+
+function shadeChannel(
+  ground: number,
+  tint: ChannelTint,
+  tone: number,
+  slipFaceOpacity: number,
+): number {
+  const shaded =
+    tone > 0 ? lerp(ground, tint.highlight, tone) : lerp(ground, ground * tint.shadowFactor, -tone);
+  return lerp(shaded, ground * tint.slipFaceFactor, slipFaceOpacity);
+}
+
+/** Shades `colors`, and returns the pixels inside the margin as interleaved RGB. */
+function composePixels(
+  { red, green, blue }: GroundColors,
+  tones: Float32Array,
+  slipFaceWeights: Float32Array,
   { width, height }: MercatorGrid,
   marginPx: number,
-  pixels: Uint8ClampedArray,
-): void {
+): Uint8ClampedArray {
+  const pixels = new Uint8ClampedArray(3 * width * height);
+  let offset = 0;
   for (let row = 0; row < height; row++) {
     const start = (row + marginPx) * (width + 2 * marginPx) + marginPx;
-    for (let column = 0; column < width; column++) {
-      pixels[3 * (row * width + column) + channelIndex] = values[start + column] ?? 0;
+    for (let index = start; index < start + width; index++) {
+      const tone = tones[index] ?? 0;
+      const opacity = SLIP_FACE_OPACITY * (slipFaceWeights[index] ?? 0);
+      pixels[offset++] = shadeChannel(red[index] ?? 0, RED_TINT, tone, opacity);
+      pixels[offset++] = shadeChannel(green[index] ?? 0, GREEN_TINT, tone, opacity);
+      pixels[offset++] = shadeChannel(blue[index] ?? 0, BLUE_TINT, tone, opacity);
     }
   }
+  return pixels;
 }
 
 /**
@@ -78,11 +90,5 @@ export function shadeTerrain(terrain: TerrainReader, grid: MercatorGrid): Uint8C
     elevation.sourceResolutionsM,
     sandWeights,
   );
-
-  const pixels = new Uint8ClampedArray(3 * grid.width * grid.height);
-  for (const [channelIndex, channel] of CHANNELS.entries()) {
-    shadeChannel(colors[channel], channel, tones, slipFaceWeights);
-    interleaveChannel(colors[channel], channelIndex, grid, marginPx, pixels);
-  }
-  return pixels;
+  return composePixels(colors, tones, slipFaceWeights, grid, marginPx);
 }

@@ -1,3 +1,4 @@
+import { allocateValues } from "../grid/arena";
 import { smoothstep } from "../grid/interpolation";
 import { convertToSlope, getSlope, type Gradients } from "./surface";
 
@@ -15,12 +16,12 @@ export function computeSlipFaceWeights(
   sourceResolutionsM: Float32Array,
   sandWeights: Float32Array | null,
 ): Float32Array {
-  const weights = new Float32Array(sourceResolutionsM.length);
+  const weights = allocateValues(sourceResolutionsM.length);
   for (let index = 0; index < weights.length; index++) {
     const slope = getSlope(gradients, index);
+    if (slope <= SURVEY_SLOPES.start) continue;
     const resolutionM = sourceResolutionsM[index] ?? 0;
     const { start, full } = resolutionM <= LIDAR_RESOLUTION_M ? LIDAR_SLOPES : SURVEY_SLOPES;
-    if (slope <= start) continue;
     const detailWeight = 1 - smoothstep(FINE_RESOLUTION_M, COARSE_RESOLUTION_M, resolutionM);
     weights[index] = smoothstep(start, full, slope) * detailWeight * (sandWeights?.[index] ?? 1);
   }

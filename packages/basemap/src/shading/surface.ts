@@ -1,11 +1,8 @@
 import { RADIANS_PER_DEGREE } from "@slipface/shared/geo";
+import { allocateValues } from "../grid/arena";
 import { blurGrid } from "../grid/blur";
 import { computeMetersPerUnit, type MercatorGrid } from "../grid/mercator";
-import {
-  countMissingValues,
-  createValidityMask,
-  replaceMissingValues,
-} from "../grid/missingValues";
+import { createValidityMask, hasMissingValue, replaceMissingValues } from "../grid/missingValues";
 
 /** Meters of rise for each meter of ground, toward the east and toward the north. */
 export interface Gradients {
@@ -16,8 +13,8 @@ export interface Gradients {
 /** Takes central differences. The grid's outermost pixels, and those beside a missing height, are level. */
 export function computeGradients(heightsM: Float32Array, grid: MercatorGrid): Gradients {
   const { width, height, maxY, pixelSize } = grid;
-  const east = new Float32Array(heightsM.length);
-  const north = new Float32Array(heightsM.length);
+  const east = allocateValues(heightsM.length);
+  const north = allocateValues(heightsM.length);
   for (let row = 1; row < height - 1; row++) {
     // Without the cos(latitude) factor, a 33° face at the dunes would measure 28.6°.
     const scale = 1 / (2 * pixelSize * computeMetersPerUnit(maxY - (row + 0.5) * pixelSize));
@@ -49,7 +46,7 @@ export function computeMeanHeightsM(
   width: number,
   radiusPx: number,
 ): Float32Array {
-  if (countMissingValues(heightsM) === 0) return blurGrid(heightsM, width, radiusPx);
+  if (!hasMissingValue(heightsM)) return blurGrid(heightsM, width, radiusPx);
   const means = blurGrid(replaceMissingValues(heightsM, 0), width, radiusPx);
   const validShares = blurGrid(createValidityMask(heightsM), width, radiusPx);
   for (let index = 0; index < means.length; index++) {

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from "@slipface/shared/geo";
+import { allocateValues } from "../grid/arena";
 import type { Elevation } from "../terrain/types";
 import { convertToSlope, type Gradients } from "./surface";
 
@@ -43,41 +44,60 @@ function suppressNoise(lighting: number): number {
 
 /** Returns 0 for level ground, a negative number in shadow and a positive one facing the light. */
 function computeHillshade(
-  eastGradient: number,
-  northGradient: number,
-  resolutionM: number,
-): number {
-  // Coarse pixels average slopes away, so they get more relief: 1.9x at 4 m and 3x at 48 m.
-  const exaggeration = 1.45 + 0.22 * Math.sqrt(resolutionM);
-  const east = eastGradient * exaggeration;
-  const north = northGradient * exaggeration;
-  return (
-    (1 - east * LIGHT_EAST - north * LIGHT_NORTH) / Math.sqrt(1 + east * east + north * north) - 1
-  );
-}
-
-/**
- * Returns each pixel's tone, from -1 (full shadow) to 1 (full highlight): a hillshade, plus the height
- * above `meanHeightsM`, which darkens bowls and lightens crests. A missing height has the tone 0.
- */
-export function computeTones(
-  { heightsM, sourceResolutionsM }: Elevation,
-  { east, north }: Gradients,
-  meanHeightsM: Float32Array,
+  gradients: Gradients,
+  sourceResolutionsM: Float32Array,
   pixelSizeM: number,
 ): Float32Array {
+  const lighting = allocateValues(sourceResolutionsM.length);
+  for (let index = 0; index < lighting.length; index++) {
+    const resolutionM = Math.max(sourceResolutionsM[index] ?? 0, pixelSizeM);
+    // Coarse pixels average slopes away, so they get more relief: 1.9x at 4 m and 3x at 48 m.
+    const exaggeration = 1.45 + 0.22 * Math.sqrt(resolutionM);
+    const east = (gradients.east[index] ?? 0) * exaggeration;
+    const north = (gradients.north[index] ?? 0) * exaggeration;
+    lighting[index] =
+      (1 - east * LIGHT_EAST - north * LIGHT_NORTH) / Math.sqrt(1 + east * east + north * north) -
+      1;
+  }
+  return lighting;
+}
+
+/** Darkens bowls and lightens crests, by their height above `meanHeightsM`. */
+function addReliefLighting(
+  lighting: Float32Array,
+  heightsM: Float32Array,
+  meanHeightsM: Float32Array,
+  pixelSizeM: number,
+): void {
   // Zoomed out, the mean spans more ground and the heights above it are larger.
   const lightingPerM =
     RELIEF_LIGHTING_PER_M / Math.sqrt(Math.max(1, pixelSizeM / RELIEF_PIXEL_SIZE_M));
-  const tones = new Float32Array(heightsM.length);
-  for (let index = 0; index < tones.length; index++) {
+  for (let index = 0; index < lighting.length; index++) {
     const reliefM = (heightsM[index] ?? 0) - (meanHeightsM[index] ?? 0);
-    if (Number.isNaN(reliefM)) continue;
-    const resolutionM = Math.max(sourceResolutionsM[index] ?? 0, pixelSizeM);
-    const lighting =
-      computeHillshade(east[index] ?? 0, north[index] ?? 0, resolutionM) +
-      applySoftClip(reliefM * lightingPerM, MAX_RELIEF_LIGHTING);
-    tones[index] = applySoftClip(CONTRAST * suppressNoise(lighting), 1);
+    lighting[index] =
+      (lighting[index] ?? 0) + applySoftClip(reliefM * lightingPerM, MAX_RELIEF_LIGHTING);
   }
-  return tones;
+}
+
+/** Converts each lighting in `values` to a tone. */
+function applyToneCurve(values: Float32Array): void {
+  for (let index = 0; index < values.length; index++) {
+    const lighting = values[index] ?? NaN;
+    values[index] = Number.isNaN(lighting)
+      ? 0
+      : applySoftClip(CONTRAST * suppressNoise(lighting), 1);
+  }
+}
+
+/** Returns each pixel's tone, from -1 (full shadow) to 1 (full highlight), and 0 for a missing height. */
+export function computeTones(
+  { heightsM, sourceResolutionsM }: Elevation,
+  gradients: Gradients,
+  meanHeightsM: Float32Array,
+  pixelSizeM: number,
+): Float32Array {
+  const values = computeHillshade(gradients, sourceResolutionsM, pixelSizeM);
+  addReliefLighting(values, heightsM, meanHeightsM, pixelSizeM);
+  applyToneCurve(values);
+  return values;
 }

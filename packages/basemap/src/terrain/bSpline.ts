@@ -1,6 +1,8 @@
 // Resampling with a cubic B-spline. Its second derivative is continuous, so an enlarged grid shades
 // smoothly; bilinear and Catmull-Rom kernels show the source pixels in a hillshade.
 
+import { allocateValues } from "../grid/arena";
+
 /** The weight that restores the detail which the kernel smooths away. */
 const PREFILTER_WEIGHT = 0.25;
 /** The source pixels needed around a position: the kernel's 2, the prefilter's 1, and 1 for rounding. */
@@ -26,7 +28,7 @@ function evaluateSpline(
 
 /** Sharpens `values` so that the spline nearly passes through them. The outermost pixels are invalid. */
 export function applyPrefilter(values: Float32Array, width: number): Float32Array {
-  const filtered = new Float32Array(values.length);
+  const filtered = allocateValues(values.length);
   for (let index = width; index < values.length - width; index++) {
     const value = values[index] ?? 0;
     const neighborSum =
@@ -48,7 +50,7 @@ export function samplePoints(
   columns: Float32Array,
   rows: Float32Array,
 ): Float32Array {
-  const samples = new Float32Array(columns.length);
+  const samples = allocateValues(columns.length);
   const rowSamples = new Float32Array(4);
   for (let index = 0; index < samples.length; index++) {
     const x = columns[index] ?? 0;
@@ -71,7 +73,7 @@ export function sampleColumns(
 ): Float32Array {
   const rowCount = values.length / width;
   const wholeColumns = Int32Array.from(columns, Math.floor);
-  const samples = new Float32Array(columns.length * rowCount);
+  const samples = allocateValues(columns.length * rowCount);
   for (let row = 0; row < rowCount; row++) {
     for (let index = 0; index < columns.length; index++) {
       const column = wholeColumns[index] ?? 0;
@@ -89,7 +91,7 @@ export function sampleColumns(
 
 /** Samples every column of `values` at `rows`. */
 export function sampleRows(values: Float32Array, width: number, rows: Float32Array): Float32Array {
-  const samples = new Float32Array(width * rows.length);
+  const samples = allocateValues(width * rows.length);
   for (let index = 0; index < rows.length; index++) {
     const row = Math.floor(rows[index] ?? 0);
     const fraction = (rows[index] ?? 0) - row;

@@ -61,7 +61,7 @@ export async function buildPyramids(
     const { blocks, ...header } = raster;
     const pyramid = createPyramid(raster, path.join(scratchDirectory, String(index)));
     await mkdir(pyramid.directory, { recursive: true });
-    const validCounts = await runStage(
+    const blockValidities = await runStage(
       blocks,
       (block) => tasks.importBlock({ raster: header, block, pyramid }),
       {
@@ -70,7 +70,7 @@ export async function buildPyramids(
         progress,
       },
     );
-    if (validCounts.every((count) => count === 0)) {
+    if (!blockValidities.includes(true)) {
       progress.logMessage(`Warning: ${raster.label} has no valid pixel and is ignored.`);
       continue;
     }

@@ -1,3 +1,4 @@
+import { allocateValues } from "../grid/arena";
 import { smoothstep } from "../grid/interpolation";
 import type { MercatorGrid } from "../grid/mercator";
 import type { Pyramid } from "./pyramid";
@@ -68,7 +69,7 @@ function computeOpacities(
 ): Float32Array | null {
   const pixelCount = (footprint ?? coverage)?.length;
   if (pixelCount === undefined) return null;
-  const opacities = new Float32Array(pixelCount);
+  const opacities = allocateValues(pixelCount);
   for (let index = 0; index < pixelCount; index++) {
     const edgeOpacity =
       footprint === null ? 1 : smoothstep(EDGE_FOOTPRINT, 1, footprint[index] ?? 0);
@@ -85,9 +86,9 @@ function computeOpacities(
 function joinSheets(pyramids: readonly Pyramid[], grid: MercatorGrid): LayerPixels | null {
   const pixelCount = grid.width * grid.height;
   const bands: Float32Array[] = [];
-  const weightSums = new Float32Array(pixelCount);
-  const coverageSums = new Float32Array(pixelCount);
-  const footprintSums = new Float32Array(pixelCount);
+  const weightSums = allocateValues(pixelCount);
+  const coverageSums = allocateValues(pixelCount);
+  const footprintSums = allocateValues(pixelCount);
   for (const pyramid of pyramids) {
     const footprint = warpFootprint(pyramid, grid);
     accumulate(footprintSums, footprint, null);
@@ -98,7 +99,7 @@ function joinSheets(pyramids: readonly Pyramid[], grid: MercatorGrid): LayerPixe
     accumulate(coverageSums, warped.coverage, null);
     accumulate(weightSums, warped.coverage, weights);
     for (const [bandIndex, values] of warped.bands.entries()) {
-      const sums = (bands[bandIndex] ??= new Float32Array(pixelCount));
+      const sums = (bands[bandIndex] ??= allocateValues(pixelCount));
       accumulate(sums, values, weights);
     }
   }

@@ -1,5 +1,6 @@
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { closeSync, existsSync, openSync, readSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { allocateValues } from "../grid/arena";
 import {
   copyOverlap,
   getCellWindow,
@@ -10,6 +11,11 @@ import {
 import type { Raster } from "../sources/types";
 
 export const CHUNK_SIZE_PX = 256;
+
+const chunkBuffers = {
+  bytes: new Uint8Array(CHUNK_SIZE_PX ** 2),
+  values: new Float32Array(CHUNK_SIZE_PX ** 2),
+};
 
 /**
  * A raster decoded to uncompressed chunk files, in its own CRS. Each level has half the resolution
@@ -52,15 +58,26 @@ export function writeChunk(band: PyramidBand, chunk: Cell, values: Float32Array)
   writeFileSync(getChunkPath(band, chunk), bytes);
 }
 
+function readFileInto(filePath: string, target: Float32Array | Uint8Array): void {
+  const descriptor = openSync(filePath, "r");
+  try {
+    readSync(descriptor, target);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+/** The result is valid until the next call. */
 function readChunk(band: PyramidBand, chunk: Cell): Float32Array | null {
   const chunkPath = getChunkPath(band, chunk);
   if (!existsSync(chunkPath)) return null;
-  const bytes = readFileSync(chunkPath);
+  const { bytes, values } = chunkBuffers;
   if (band.pyramid.kind !== "photograph") {
-    return new Float32Array(bytes.buffer, bytes.byteOffset, CHUNK_SIZE_PX ** 2);
+    readFileInto(chunkPath, values);
+    return values;
   }
-  const values = new Float32Array(bytes);
-  for (let index = 0; index < values.length; index++) if (values[index] === 0) values[index] = NaN;
+  readFileInto(chunkPath, bytes);
+  for (let index = 0; index < values.length; index++) values[index] = bytes[index] || NaN;
   return values;
 }
 
@@ -70,7 +87,7 @@ export function readWindow(band: PyramidBand, window: PixelWindow): Float32Array
   for (const chunk of listCells(window, CHUNK_SIZE_PX)) {
     const chunkValues = readChunk(band, chunk);
     if (chunkValues === null) continue;
-    values ??= new Float32Array(window.width * window.height).fill(NaN);
+    values ??= allocateValues(window.width * window.height).fill(NaN);
     copyOverlap(chunkValues, getCellWindow(chunk, CHUNK_SIZE_PX), values, window);
   }
   return values;

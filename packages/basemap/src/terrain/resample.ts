@@ -1,3 +1,4 @@
+import { allocateValues } from "../grid/arena";
 import type { PixelTransform } from "../grid/georeference";
 import { lerp } from "../grid/interpolation";
 import type { MercatorGrid } from "../grid/mercator";
@@ -17,8 +18,8 @@ function locateAllPixels(
   { width, height }: MercatorGrid,
   locatePixel: PixelLocator,
 ): { columns: Float32Array; rows: Float32Array } {
-  const columns = new Float32Array(width * height);
-  const rows = new Float32Array(width * height);
+  const columns = allocateValues(width * height);
+  const rows = allocateValues(width * height);
   for (let top = 0; top < height; top += MESH_STEP_PX) {
     for (let left = 0; left < width; left += MESH_STEP_PX) {
       const right = Math.min(left + MESH_STEP_PX, width);
@@ -42,6 +43,20 @@ function locateAllPixels(
     }
   }
   return { columns, rows };
+}
+
+/** Returns the source position of each of `pixelCount` pixels along one axis. */
+function locateAlongAxis(pixelCount: number, locateIndex: (index: number) => number): Float32Array {
+  const positions = allocateValues(pixelCount);
+  for (let start = 0; start < pixelCount; start += MESH_STEP_PX) {
+    const end = Math.min(start + MESH_STEP_PX, pixelCount);
+    const startPosition = locateIndex(start);
+    const endPosition = locateIndex(end);
+    for (let index = start; index < end; index++) {
+      positions[index] = lerp(startPosition, endPosition, (index - start) / (end - start));
+    }
+  }
+  return positions;
 }
 
 /** `transformPoint` leads to the pixels of a source window that is `sourceWidth` wide. */
@@ -68,10 +83,7 @@ export function createResampler(
     return (values) => samplePoints(values, sourceWidth, columns, rows);
   }
   // A geographic or Mercator source is resampled one axis at a time, with half the reads.
-  const columns = Float32Array.from(
-    { length: width },
-    (_, column) => locatePixel(column, 0).column,
-  );
-  const rows = Float32Array.from({ length: height }, (_, row) => locatePixel(0, row).row);
+  const columns = locateAlongAxis(width, (column) => locatePixel(column, 0).column);
+  const rows = locateAlongAxis(height, (row) => locatePixel(0, row).row);
   return (values) => sampleRows(sampleColumns(values, sourceWidth, columns), width, rows);
 }

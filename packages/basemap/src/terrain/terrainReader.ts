@@ -1,3 +1,4 @@
+import { allocateValues } from "../grid/arena";
 import { lerp } from "../grid/interpolation";
 import type { MercatorGrid } from "../grid/mercator";
 import { DEFAULT_REFLECTANCE, getReliefColor } from "../shading/palette";
@@ -33,7 +34,7 @@ function compositeLayer(targets: readonly Float32Array[], { bands, opacities }: 
 
 /** Returns `resolutionM` for each valid height and NaN for each missing one. */
 function createResolutionBand(heightsM: Float32Array, resolutionM: number): Float32Array {
-  const band = new Float32Array(heightsM.length);
+  const band = allocateValues(heightsM.length);
   for (let index = 0; index < band.length; index++) {
     band[index] = Number.isNaN(heightsM[index]) ? NaN : resolutionM;
   }
@@ -41,7 +42,7 @@ function createResolutionBand(heightsM: Float32Array, resolutionM: number): Floa
 }
 
 function mergeElevation([base, ...layers]: readonly Layer[], pixelCount: number): Elevation {
-  const heightsM = base?.bands[0] ?? new Float32Array(pixelCount).fill(NaN);
+  const heightsM = base?.bands[0] ?? allocateValues(pixelCount).fill(NaN);
   const sourceResolutionsM = createResolutionBand(heightsM, base?.resolutionM ?? NaN);
   for (const layer of layers) {
     const bands = layer.bands.flatMap((band) => [
@@ -55,11 +56,11 @@ function mergeElevation([base, ...layers]: readonly Layer[], pixelCount: number)
 
 function applyReliefPalette(reflectanceLayers: readonly Layer[], pixelCount: number): GroundColors {
   const defaultColor = getReliefColor(DEFAULT_REFLECTANCE);
-  const red = new Float32Array(pixelCount).fill(defaultColor.red);
-  const green = new Float32Array(pixelCount).fill(defaultColor.green);
-  const blue = new Float32Array(pixelCount).fill(defaultColor.blue);
+  const red = allocateValues(pixelCount).fill(defaultColor.red);
+  const green = allocateValues(pixelCount).fill(defaultColor.green);
+  const blue = allocateValues(pixelCount).fill(defaultColor.blue);
   if (reflectanceLayers.length > 0) {
-    const reflectances = new Float32Array(pixelCount).fill(DEFAULT_REFLECTANCE);
+    const reflectances = allocateValues(pixelCount).fill(DEFAULT_REFLECTANCE);
     for (const layer of reflectanceLayers) compositeLayer([reflectances], layer);
     for (let index = 0; index < pixelCount; index++) {
       const color = getReliefColor(reflectances[index] ?? DEFAULT_REFLECTANCE);
@@ -74,8 +75,8 @@ function applyReliefPalette(reflectanceLayers: readonly Layer[], pixelCount: num
 function drawPhotographs(colors: GroundColors, layers: readonly Layer[]): GroundColors {
   if (layers.length === 0) return colors;
   const { red, green, blue } = colors;
-  const photographWeights = new Float32Array(red.length);
-  const fullWeights = new Float32Array(red.length).fill(1);
+  const photographWeights = allocateValues(red.length);
+  const fullWeights = allocateValues(red.length).fill(1);
   for (const layer of layers) {
     compositeLayer([red, green, blue], layer);
     compositeBand(photographWeights, fullWeights, layer.opacities);

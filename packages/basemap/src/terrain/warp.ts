@@ -3,8 +3,9 @@ import { createPixelTransform, transformExtent, type PixelTransform } from "../g
 import { clamp } from "../grid/interpolation";
 import { computeGroundResolutionM, getGridExtent, type MercatorGrid } from "../grid/mercator";
 import {
-  countMissingValues,
   createValidityMask,
+  hasMissingValue,
+  hasValidValue,
   replaceMissingValues,
 } from "../grid/missingValues";
 import { expandWindow } from "../grid/pixelWindow";
@@ -50,9 +51,7 @@ export function warpBands(pyramid: Pyramid, grid: MercatorGrid): WarpedBands | n
     .map((band) => readWindow(band, window))
     .filter((values) => values !== null);
   const [firstBand] = bands;
-  if (firstBand === undefined) return null;
-  const missingCount = countMissingValues(firstBand);
-  if (missingCount === firstBand.length) return null;
+  if (firstBand === undefined || !hasValidValue(firstBand)) return null;
 
   const resample = createResampler(
     grid,
@@ -60,7 +59,7 @@ export function warpBands(pyramid: Pyramid, grid: MercatorGrid): WarpedBands | n
     window.width,
   );
   const filteredBands = bands.map((values) => applyPrefilter(values, window.width));
-  if (missingCount === 0) return { bands: filteredBands.map(resample), coverage: null };
+  if (!hasMissingValue(firstBand)) return { bands: filteredBands.map(resample), coverage: null };
   return {
     bands: filteredBands.map((values) => resample(replaceMissingValues(values, 0))),
     coverage: resample(createValidityMask(firstBand)),
@@ -82,7 +81,7 @@ export function warpFootprint(pyramid: Pyramid, grid: MercatorGrid): Float32Arra
   const window = expandWindow(gridWindow, 2 * radiusPx + KERNEL_MARGIN_PX);
   const values = readWindow({ pyramid, level, bandIndex: 0 }, window);
   if (values === null) return new Float32Array(grid.width * grid.height);
-  if (countMissingValues(values) === 0) return null;
+  if (!hasMissingValue(values)) return null;
   const resample = createResampler(
     grid,
     createLevelTransform(pyramid, level, window),

@@ -1,5 +1,6 @@
 import { wrapError } from "../errors";
-import { countMissingValues } from "../grid/missingValues";
+import { allocateValues, runInArena } from "../grid/arena";
+import { hasValidValue } from "../grid/missingValues";
 import { copyOverlap, getCellWindow, type Cell } from "../grid/pixelWindow";
 import { decodeBlock } from "../sources/decodeBlock";
 import type { Raster, RasterBlock } from "../sources/types";
@@ -17,39 +18,42 @@ export interface OverviewChunkTask {
   chunk: Cell;
 }
 
-/** Decodes a block into chunks of level 0, and returns how many of their values are valid. */
-export async function importBlock({ raster, block, pyramid }: ImportBlockTask): Promise<number> {
+/** Decodes a block into chunks of level 0, and tells whether they hold a valid pixel. */
+export async function importBlock({ raster, block, pyramid }: ImportBlockTask): Promise<boolean> {
   const bands = await decodeBlock(raster, block).catch((error: unknown) => {
     throw wrapError(`${raster.label}: cannot decode the pixels`, error);
   });
-  let validCount = 0;
+  const values = new Float32Array(CHUNK_SIZE_PX ** 2);
+  let hasValidPixel = false;
   for (const [bandIndex, blockValues] of bands.entries()) {
     for (const chunk of block.chunks) {
-      const values = new Float32Array(CHUNK_SIZE_PX ** 2).fill(NaN);
+      values.fill(NaN);
       copyOverlap(blockValues, block.rasterWindow, values, getCellWindow(chunk, CHUNK_SIZE_PX));
       writeChunk({ pyramid, level: 0, bandIndex }, chunk, values);
-      validCount += values.length - countMissingValues(values);
+      hasValidPixel ||= hasValidValue(values);
     }
   }
-  return validCount;
+  return hasValidPixel;
 }
 
-/** Reduces a square of four chunks to one. Each result is the mean of the valid values among 2 x 2. */
+/** Returns the mean of the valid values, or NaN when both are missing. */
+function averageValidValues(first: number, second: number): number {
+  if (Number.isNaN(first)) return second;
+  return Number.isNaN(second) ? first : (first + second) / 2;
+}
+
+/** Reduces a square of four chunks to one, by averaging each 2 x 2 pixels. */
 function halveResolution(values: Float32Array): Float32Array {
-  const halved = new Float32Array(CHUNK_SIZE_PX ** 2);
+  const width = 2 * CHUNK_SIZE_PX;
+  const halved = allocateValues(CHUNK_SIZE_PX ** 2);
   for (let row = 0; row < CHUNK_SIZE_PX; row++) {
     for (let column = 0; column < CHUNK_SIZE_PX; column++) {
-      let sum = 0;
-      let count = 0;
-      for (let sourceRow = 2 * row; sourceRow < 2 * row + 2; sourceRow++) {
-        for (let sourceColumn = 2 * column; sourceColumn < 2 * column + 2; sourceColumn++) {
-          const value = values[sourceRow * 2 * CHUNK_SIZE_PX + sourceColumn] ?? NaN;
-          if (Number.isNaN(value)) continue;
-          sum += value;
-          count++;
-        }
-      }
-      halved[row * CHUNK_SIZE_PX + column] = count > 0 ? sum / count : NaN;
+      const top = 2 * (row * width + column);
+      const bottom = top + width;
+      halved[row * CHUNK_SIZE_PX + column] = averageValidValues(
+        averageValidValues(values[top] ?? NaN, values[top + 1] ?? NaN),
+        averageValidValues(values[bottom] ?? NaN, values[bottom + 1] ?? NaN),
+      );
     }
   }
   return halved;
@@ -57,11 +61,11 @@ function halveResolution(values: Float32Array): Float32Array {
 
 /** Writes one chunk of `level` from the four chunks beneath it. */
 export function writeOverviewChunk({ pyramid, level, chunk }: OverviewChunkTask): void {
-  for (const band of listBands(pyramid, level)) {
-    const values = readWindow(
-      { ...band, level: level - 1 },
-      getCellWindow(chunk, 2 * CHUNK_SIZE_PX),
-    );
-    if (values !== null) writeChunk(band, chunk, halveResolution(values));
-  }
+  const window = getCellWindow(chunk, 2 * CHUNK_SIZE_PX);
+  runInArena(() => {
+    for (const band of listBands(pyramid, level)) {
+      const values = readWindow({ ...band, level: level - 1 }, window);
+      if (values !== null) writeChunk(band, chunk, halveResolution(values));
+    }
+  });
 }

@@ -2,6 +2,7 @@ import type { Bounds } from "@slipface/shared/geo";
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import sharp, { type JpegOptions, type Sharp } from "sharp";
+import { runInArena } from "../grid/arena";
 import { lerp, smoothstep } from "../grid/interpolation";
 import { projectBounds } from "../grid/mercator";
 import { getCellWindow, intersectWindows, type PixelWindow } from "../grid/pixelWindow";
@@ -49,6 +50,7 @@ function fadeEdges(
     window.height,
     boundsWindow.height,
   );
+  if (Math.min(...columnOpacities, ...rowOpacities) === 1) return;
   for (let row = 0; row < window.height; row++) {
     for (let column = 0; column < window.width; column++) {
       const opacity = (rowOpacities[row] ?? 0) * (columnOpacities[column] ?? 0);
@@ -66,7 +68,8 @@ function renderTile({ pyramids, bounds, tile }: TileTask): Sharp {
   const tileWindow = getCellWindow(tile, TILE_SIZE_PX);
   const boundsWindow = getWorldWindow(projectBounds(bounds), tile.zoom);
   const window = intersectWindows(tileWindow, boundsWindow) ?? tileWindow;
-  const pixels = shadeTerrain(createTerrainReader(pyramids), getWorldGrid(window, tile.zoom));
+  const grid = getWorldGrid(window, tile.zoom);
+  const pixels = runInArena(() => shadeTerrain(createTerrainReader(pyramids), grid));
   fadeEdges(pixels, window, boundsWindow);
   const { width, height } = window;
   const left = window.left - tileWindow.left;

@@ -9,7 +9,7 @@ export const TASK_CONCURRENCY = 2 * WORKER_COUNT;
 
 /** The CPU-bound steps of a build. Tasks exchange pixels through files, so their messages are small. */
 export interface TaskRunner {
-  importBlock(task: ImportBlockTask): Promise<number>;
+  importBlock(task: ImportBlockTask): Promise<boolean>;
   writeOverviewChunk(task: OverviewChunkTask): void | Promise<void>;
   measureTile(task: MeasureTileTask): Promise<number[]>;
   writeTile(task: WriteTileTask): Promise<number>;

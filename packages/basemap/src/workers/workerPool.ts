@@ -9,7 +9,7 @@ export interface WorkerPool extends TaskRunner {
 export function createWorkerPool(): WorkerPool {
   const pool = new Piscina({
     // The build script writes the bundle of tasks.ts beside the bundle of the command.
-    filename: path.join(__dirname, "tasks.cjs"),
+    filename: path.join(import.meta.dirname, "tasks.js"),
     minThreads: WORKER_COUNT,
     maxThreads: WORKER_COUNT,
     // geotiff.js imports web-worker, which throws in a thread that has no workerData.

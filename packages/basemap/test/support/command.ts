@@ -2,7 +2,7 @@ import type { Bounds } from "@slipface/shared/geo";
 import { execFile } from "node:child_process";
 import path from "node:path";
 
-const CLI_PATH = path.join(__dirname, "../../dist/cli.cjs");
+const CLI_PATH = path.join(__dirname, "../../dist/cli.js");
 
 export const COMMAND_TIMEOUT_MS = 120_000;
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** The contents of a basemap's metadata.json: written by the build tool, shown by the app. */
 export const basemapMetadataSchema = z.object({

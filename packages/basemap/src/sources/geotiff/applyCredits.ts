@@ -1,6 +1,6 @@
 import { basemapMetadataSchema } from "@slipface/shared/basemap";
 import { readFile } from "node:fs/promises";
-import { z } from "zod";
+import * as z from "zod";
 import { wrapError } from "../../errors";
 import type { Raster } from "../types";
 

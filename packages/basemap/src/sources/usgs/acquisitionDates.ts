@@ -1,6 +1,6 @@
 import type { Bounds } from "@slipface/shared/geo";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
-import { z } from "zod";
+import * as z from "zod";
 import { createOperationUrl, fetchWithRetries, getCachePath, type RequestPolicy } from "./client";
 
 const catalogSchema = z.object({
