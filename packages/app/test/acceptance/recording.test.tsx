@@ -7,9 +7,9 @@ import {
   buildDuneRide,
   createRecordingPhone,
   getRecording,
-  getTracks,
   listStoredTimes,
 } from "../services/recordingSupport";
+import { getTracks } from "../services/tracksSupport";
 import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 

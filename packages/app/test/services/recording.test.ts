@@ -16,9 +16,9 @@ import {
   FIX_TIMES,
   FIXES,
   getRecording,
-  getTracks,
   listStoredTimes,
 } from "./recordingSupport";
+import { getTracks } from "./tracksSupport";
 
 describe("start", () => {
   test.each([
@@ -69,6 +69,14 @@ describe("start", () => {
     const phone = await createRecordingPhone([cachedFix, ...FIXES]);
 
     expect(listStoredTimes(phone)).toEqual(FIX_TIMES);
+  });
+
+  test("skips only the first fix when the clock is ahead of GPS time", async () => {
+    const phone = await createRecordingPhone();
+
+    for (const fix of FIXES.slice(0, 10)) await phone.deliverFix({ ...fix, t: fix.t - MINUTE_MS });
+
+    expect(listStoredTimes(phone)).toHaveLength(9);
   });
 });
 

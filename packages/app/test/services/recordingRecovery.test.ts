@@ -1,4 +1,5 @@
-import { HOUR_MS } from "@slipface/shared/units";
+import { buildLiveLines } from "@slipface/shared/recording";
+import { HOUR_MS, MINUTE_MS } from "@slipface/shared/units";
 import fc from "fast-check";
 import { listTrackPoints } from "../../src/db/trackPointRepository";
 import { saveRecording } from "../../src/services/recording/finishRecording";
@@ -8,13 +9,14 @@ import {
   stopRecording,
 } from "../../src/services/recording/recordingService";
 import {
+  buildDuneRide,
   createRecordingPhone,
   FIX_TIMES,
   FIXES,
   getRecording,
-  getTracks,
   listStoredTimes,
 } from "./recordingSupport";
+import { getTracks } from "./tracksSupport";
 
 describe("after a kill", () => {
   test("a ride continues unasked in a headless start", async () => {
@@ -35,6 +37,28 @@ describe("after a kill", () => {
 
     expect(getRecording(phone).status).toBe("paused");
     expect(listStoredTimes(phone)).toEqual(FIX_TIMES.slice(0, 100));
+  });
+});
+
+describe("after a 25-minute outage", () => {
+  const fixes = buildDuneRide(1699);
+
+  async function createContinuedPhone() {
+    const phone = await createRecordingPhone(fixes.slice(0, 100));
+    phone.devices.clock.advanceTime(25 * MINUTE_MS);
+    await phone.restartProcess();
+    await phone.deliverFixes(fixes.slice(-100));
+    return phone;
+  }
+
+  test("the ride continues unasked", async () => {
+    expect(listStoredTimes(await createContinuedPhone())).toHaveLength(200);
+  });
+
+  test("the map draws the outage as a gap", async () => {
+    const { liveLine } = getRecording(await createContinuedPhone());
+
+    expect(buildLiveLines(liveLine).map(({ kind }) => kind)).toEqual(["ridden", "gap", "ridden"]);
   });
 });
 
@@ -61,6 +85,16 @@ describe("after a flat battery", () => {
     await saveRecording(phone.services, "Ride");
 
     expect(getTracks(phone)).toMatchObject([{ endedAt: "2027-01-09T18:03:19.000Z" }]);
+  });
+
+  test("the continued ride ignores a position cached during the outage", async () => {
+    const phone = await createRecoveredPhone();
+    await resumeRecording(phone.services);
+
+    await phone.deliverFix({ lat: FIXES[0].lat - 0.05, t: FIX_TIMES[0] + 8 * HOUR_MS });
+    await phone.deliverFix();
+
+    expect(listStoredTimes(phone)).toEqual(FIX_TIMES);
   });
 
   test("the continued ride leaves the outage out of its elapsed time", async () => {

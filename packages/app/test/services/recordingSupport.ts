@@ -30,10 +30,6 @@ export function getRecording(phone) {
   return phone.services.stores.recording.getState();
 }
 
-export function getTracks(phone) {
-  return phone.services.stores.tracks.getState().tracks;
-}
-
 export function listStoredTimes(phone): number[] {
   return phone.sqlite.exec("SELECT t FROM track_points ORDER BY id")[0]?.values.flat() ?? [];
 }

@@ -11,7 +11,7 @@ import {
   type RidePoint,
 } from "./ridePoint";
 
-const MAX_TRAVEL_SPEED_MPS = 60;
+export const MAX_TRAVEL_SPEED_MPS = 60;
 /** This many consecutive rejected fixes that agree with each other start a new segment. */
 const RECOVERY_FIX_COUNT = 3;
 const MIN_DISPLACEMENT_M = 20;

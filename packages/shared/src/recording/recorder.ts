@@ -1,5 +1,6 @@
 import { z } from "zod";
-import type { TrackPoint, TrackStatistics } from "../schemas";
+import { STALE_FIX_AGE_MS } from "../location";
+import type { TrackStatistics } from "../schemas";
 import { endSegment, filterFix, fixFilterStateSchema, INITIAL_FIX_FILTER_STATE } from "./fixFilter";
 import type { RideFix, RidePoint } from "./ridePoint";
 import {
@@ -8,9 +9,6 @@ import {
   summarizeStatistics,
   updateStatistics,
 } from "./rideStatistics";
-
-/** Stands in for the accuracy of an imported point that has none: a receiver under open sky. */
-const DEFAULT_ACCURACY_M = 5;
 
 export const recorderStateSchema = z.object({
   filter: fixFilterStateSchema,
@@ -62,9 +60,21 @@ export function resumeRecorder(state: RecorderState): RecorderState {
   return { ...state, filter: { ...state.filter, rejectedFixes: [], isPaused: false } };
 }
 
-/** Marks `fix` as received without recording it, so that `recordFix` drops it as a repeat. */
-export function skipFix(state: RecorderState, fix: RideFix): RecorderState {
-  return { ...state, filter: { ...state.filter, lastAcceptedFix: fix } };
+/**
+ * The first fix after the location task starts can be the system's cached position, from long
+ * before `taskStartMs`. This marks such a fix as received, so that `recordFix` drops it as a repeat.
+ */
+export function skipCachedFix(
+  state: RecorderState,
+  fix: RideFix,
+  taskStartMs: number,
+): RecorderState {
+  const { anchorFix, lastAcceptedFix } = state.filter;
+  // Only a first fix is tested: with a clock ahead of GPS time, every fix looks stale.
+  const isFirstFix =
+    anchorFix === null && fix.t - (lastAcceptedFix?.t ?? -Infinity) > STALE_FIX_AGE_MS;
+  const isCached = isFirstFix && taskStartMs - fix.t > STALE_FIX_AGE_MS;
+  return isCached ? { ...state, filter: { ...state.filter, lastAcceptedFix: fix } } : state;
 }
 
 export function getLastAcceptedFix(state: RecorderState): RideFix | null {
@@ -73,31 +83,4 @@ export function getLastAcceptedFix(state: RecorderState): RideFix | null {
 
 export function getRecorderStatistics(state: RecorderState): TrackStatistics {
   return summarizeStatistics(state.statistics);
-}
-
-function hasDistinctTimes(points: readonly TrackPoint[]): boolean {
-  const firstTimeMs = points.find(({ t }) => t !== null)?.t;
-  return points.some(({ t }) => t !== null && t !== firstTimeMs);
-}
-
-/**
- * Replays an imported or watch track through the recorder, skipping points without a time.
- * Returns null unless `points` holds at least two different times.
- */
-export function computeRideStatistics(points: readonly TrackPoint[]): TrackStatistics | null {
-  if (!hasDistinctTimes(points)) return null;
-
-  let state = INITIAL_RECORDER_STATE;
-  let currentSegmentIndex = 0;
-  for (const { t, lat, lon, altM, speedMps, accuracyM, segmentIndex } of points) {
-    if (t === null) continue;
-    if (segmentIndex !== currentSegmentIndex) {
-      // The segments of a file may overlap in time, so each is filtered independently.
-      state = { ...state, filter: { ...endSegment(state.filter), lastAcceptedFix: null } };
-      currentSegmentIndex = segmentIndex;
-    }
-    const fix = { t, lat, lon, altM, speedMps, accuracyM: accuracyM ?? DEFAULT_ACCURACY_M };
-    state = recordFix(state, fix).state;
-  }
-  return getRecorderStatistics(state);
 }

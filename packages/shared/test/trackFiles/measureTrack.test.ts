@@ -1,20 +1,16 @@
-import { METERS_PER_DEGREE_LAT } from "../../src/geo";
 import { computeRawDistanceM, inspectTrackFile, measureTrack } from "../../src/trackFiles";
+import { buildRide } from "../support/rides";
 import { buildPoint, buildTrack, exportAndParse, START_TIME_MS } from "./builders";
 
-/** Returns 100 s of riding north, one point a second. */
-function buildRide(speedMps: number) {
-  return Array.from({ length: 101 }, (_, index) =>
-    buildPoint({
-      lat: 32.9 + (index * speedMps) / METERS_PER_DEGREE_LAT,
-      t: START_TIME_MS + index * 1000,
-      speedMps,
-    }),
+/** Returns 100 s of riding without altitudes, one point a second. */
+function buildRidePoints(speedMps: number) {
+  return buildRide({ durationS: 100, speedMps, startMs: START_TIME_MS }).map(({ lat, lon, t }) =>
+    buildPoint({ lat, lon, t, speedMps }),
   );
 }
 
 test("measures a timed track, with no climb if it has no altitudes", () => {
-  expect(measureTrack(buildRide(10))).toEqual({
+  expect(measureTrack(buildRidePoints(10))).toEqual({
     startedAt: "2027-01-09T16:00:00.000Z",
     endedAt: "2027-01-09T16:01:40.000Z",
     distanceM: expect.closeTo(1000, 0),
@@ -27,12 +23,14 @@ test("measures a timed track, with no climb if it has no altitudes", () => {
 test.each([
   ["no times", () => null],
   ["one time throughout", () => START_TIME_MS],
+  ["descending times", (index: number) => START_TIME_MS - index * 1000],
+  ["times that imply 1,000 m/s", (index: number) => START_TIME_MS + index * 10],
   [
     "times on only half of it",
     (index: number) => (index < 50 ? START_TIME_MS + index * 1000 : null),
   ],
 ])("gives only a distance for a line with %s", (_description, getTimeMs) => {
-  const points = buildRide(10).map((point, index) => ({ ...point, t: getTimeMs(index) }));
+  const points = buildRidePoints(10).map((point, index) => ({ ...point, t: getTimeMs(index) }));
 
   expect(measureTrack(points)).toMatchObject({
     distanceM: expect.closeTo(1000, 0),
@@ -48,7 +46,10 @@ test("counts no raw distance between segments", () => {
 
 test("reports the totals and the highest speed of a file's tracks", async () => {
   const file = await exportAndParse({
-    tracks: [buildTrack({ points: buildRide(10) }), buildTrack({ points: buildRide(20) })],
+    tracks: [
+      buildTrack({ points: buildRidePoints(10) }),
+      buildTrack({ points: buildRidePoints(20) }),
+    ],
   });
 
   expect(inspectTrackFile(file)).toEqual({

@@ -1,12 +1,10 @@
-import { isFixStale, type LocationFix } from "@slipface/shared/location";
+import type { LocationFix } from "@slipface/shared/location";
 import {
   extendLiveLine,
   getLastAcceptedFix,
   recordFixes,
-  skipFix,
-  type RecorderState,
+  skipCachedFix,
 } from "@slipface/shared/recording";
-import type { RecordingState } from "../../stores/recordingStore";
 import type { FixUpdate } from "../location/fixUpdate";
 import type { Services } from "../types";
 import { isRideInProgress } from "./isRideInProgress";
@@ -14,24 +12,16 @@ import { prepareDraftUpdate } from "./rideDraft";
 import { advanceTimer } from "./rideTimer";
 import { syncSignalWarning } from "./signalWarning";
 
-/** The task's first fix can be the system's cached position, from long before the ride. */
-function skipCachedFix(
-  { recorder, timer }: RecordingState,
-  fix: LocationFix | undefined,
-): RecorderState {
-  const isCached =
-    fix && getLastAcceptedFix(recorder) === null && isFixStale(fix, timer.startedAtMs);
-  return isCached ? skipFix(recorder, fix) : recorder;
-}
-
 export function prepareRecordingUpdate(
   services: Services,
   fixes: readonly LocationFix[],
 ): FixUpdate | null {
   const state = services.stores.recording.getState();
-  if (!isRideInProgress(state)) return null;
+  const [firstFix] = fixes;
+  if (!firstFix || !isRideInProgress(state)) return null;
 
-  const { state: recorder, points } = recordFixes(skipCachedFix(state, fixes[0]), fixes);
+  const initialRecorder = skipCachedFix(state.recorder, firstFix, state.timer.checkpointAtMs);
+  const { state: recorder, points } = recordFixes(initialRecorder, fixes);
   if (recorder === state.recorder) return null;
 
   const hasAcceptedFix = getLastAcceptedFix(recorder) !== getLastAcceptedFix(state.recorder);
