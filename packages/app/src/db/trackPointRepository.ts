@@ -1,17 +1,32 @@
 import type { TrackPoint } from "@slipface/shared/schemas";
-import { eq, sql } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 import type { AppDatabase } from "./database";
 import { trackPoints } from "./schema/tracks";
 
+type PointRow = [
+  segmentIndex: number,
+  t: number | null,
+  lat: number,
+  lon: number,
+  altM: number | null,
+  speedMps: number | null,
+  accuracyM: number | null,
+];
+
+/** As SQL, a placeholder is bound as it is, without Drizzle's encoding of each value. */
+function createPlaceholder(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
 const POINT_PLACEHOLDERS = {
-  trackId: sql.placeholder("trackId"),
-  segmentIndex: sql.placeholder("segmentIndex"),
-  t: sql.placeholder("t"),
-  lat: sql.placeholder("lat"),
-  lon: sql.placeholder("lon"),
-  altM: sql.placeholder("altM"),
-  speedMps: sql.placeholder("speedMps"),
-  accuracyM: sql.placeholder("accuracyM"),
+  trackId: createPlaceholder("trackId"),
+  segmentIndex: createPlaceholder("segmentIndex"),
+  t: createPlaceholder("t"),
+  lat: createPlaceholder("lat"),
+  lon: createPlaceholder("lon"),
+  altM: createPlaceholder("altM"),
+  speedMps: createPlaceholder("speedMps"),
+  accuracyM: createPlaceholder("accuracyM"),
 };
 
 export function appendTrackPoints(
@@ -25,15 +40,20 @@ export function appendTrackPoints(
   for (const point of points) statement.run({ ...point, trackId });
 }
 
+function convertRow([segmentIndex, t, lat, lon, altM, speedMps, accuracyM]: PointRow): TrackPoint {
+  return { segmentIndex, t, lat, lon, altM, speedMps, accuracyM };
+}
+
 /** Lists the points of a saved track, or of the ride in progress, in recorded order. */
 export function listTrackPoints(database: AppDatabase, trackId: string): TrackPoint[] {
   const { segmentIndex, t, lat, lon, altM, speedMps, accuracyM } = trackPoints;
-  return database
+  const query = database
     .select({ segmentIndex, t, lat, lon, altM, speedMps, accuracyM })
     .from(trackPoints)
     .where(eq(trackPoints.trackId, trackId))
-    .orderBy(trackPoints.id)
-    .all();
+    .orderBy(trackPoints.id);
+  // Drizzle's own row mapping takes longer than the query.
+  return database.values<PointRow>(query).map(convertRow);
 }
 
 export function deleteTrackPoints(database: AppDatabase, trackId: string): void {
