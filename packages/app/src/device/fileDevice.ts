@@ -7,11 +7,27 @@ import { getFileName } from "../services/tracks/fileNames";
 
 const GPX_TYPE_IDENTIFIER = "com.topografix.gpx";
 
+/** iOS copies each file from "Open in" to the Inbox directory, and keeps it until the app deletes it. */
+function clearInbox(): void {
+  try {
+    const inbox = new Directory(Paths.document, "Inbox");
+    if (inbox.exists) for (const entry of inbox.list()) entry.delete();
+  } catch {
+    // The import does not depend on this, and the next one tries again.
+  }
+}
+
+async function readBytes(uri: string): Promise<Uint8Array> {
+  const bytes = await new File(uri).bytes();
+  clearInbox();
+  return bytes;
+}
+
 function getFile(uri: string): ReadableFile {
   return {
     name: getFileName(uri),
     getSizeBytes: () => new File(uri).size,
-    readBytes: () => new File(uri).bytes(),
+    readBytes: () => readBytes(uri),
   };
 }
 

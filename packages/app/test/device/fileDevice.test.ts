@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { createFileDevice } from "../../src/device/fileDevice";
 
@@ -10,12 +10,13 @@ const mockFile = {
   create: jest.fn(),
   write: jest.fn(),
 };
-const mockDirectory = { exists: true, delete: jest.fn() };
+const mockInboxCopy = { delete: jest.fn() };
+const mockDirectory = { exists: true, delete: jest.fn(), list: () => [mockInboxCopy] };
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
-  Paths: {},
+  Paths: { document: "file:///Documents" },
   File: jest.fn(() => mockFile),
   Directory: jest.fn(() => mockDirectory),
 }));
@@ -40,6 +41,25 @@ test("reads the picked file's cached copy under its original name", async () => 
     Uint8Array.of(1, 2, 3),
   ]);
   expect(File).toHaveBeenCalledWith("file:///cache/4f1c.gpx");
+});
+
+test("deletes the Inbox copy of an opened file after reading it", async () => {
+  mockInboxCopy.delete.mockClear();
+
+  await createFileDevice().getFile("file:///Documents/Inbox/Weekend.gpx").readBytes();
+
+  expect(Directory).toHaveBeenLastCalledWith("file:///Documents", "Inbox");
+  expect(mockInboxCopy.delete).toHaveBeenCalledTimes(1);
+});
+
+test("reads an opened file whose Inbox copy cannot be deleted", async () => {
+  mockInboxCopy.delete.mockImplementationOnce(() => {
+    throw new Error("permission denied");
+  });
+
+  const bytes = await createFileDevice().getFile("file:///Documents/Inbox/Weekend.gpx").readBytes();
+
+  expect(bytes).toEqual(Uint8Array.of(1, 2, 3));
 });
 
 test("replaces the previous export and appends each chunk", async () => {
