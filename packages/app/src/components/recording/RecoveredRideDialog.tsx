@@ -11,6 +11,7 @@ import {
 import { Dialog, Divider } from "../ui";
 import { DiscardRideDialog } from "./DiscardRideDialog";
 import { RideSummary } from "./RideSummary";
+import { WriteErrorNotice } from "./WriteErrorNotice";
 
 export function RecoveredRideDialog(): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function RecoveredRideDialog(): ReactNode {
     >
       <Divider />
       <RideSummary />
+      <WriteErrorNotice />
     </Dialog>
   );
 }

@@ -13,6 +13,7 @@ import { Button, ButtonRow, Sheet } from "../ui";
 import { DiscardRideDialog } from "./DiscardRideDialog";
 import { ResumeButton } from "./ResumeButton";
 import { RideSummary } from "./RideSummary";
+import { WriteErrorNotice } from "./WriteErrorNotice";
 
 /** Stays mounted for the whole ride, so that closing the sheet keeps a typed name. */
 export function SaveRideSheet({ isOpen }: { isOpen: boolean }): ReactNode {
@@ -34,6 +35,7 @@ export function SaveRideSheet({ isOpen }: { isOpen: boolean }): ReactNode {
     <Sheet title={t("recording.save.title")} onClose={() => void pauseRecording(services)}>
       {!isShort && <RideSummary />}
       <TrackNameField control={control} onSubmit={() => void submitForm()} />
+      <WriteErrorNotice />
       <Button icon="check" label={t("common.save")} onPress={() => void submitForm()} />
       <ButtonRow>
         <ResumeButton variant="secondary" />
