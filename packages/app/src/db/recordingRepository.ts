@@ -2,6 +2,16 @@ import { recorderStateSchema } from "@slipface/shared/recording";
 import { z } from "zod";
 import { defineDocument } from "./documentRepository";
 
+const rideTimerSchema = z.object({
+  startedAtMs: z.number(),
+  /** The clock at the last accepted fix or change of status. */
+  checkpointAtMs: z.number(),
+  /** The time spent recording up to `checkpointAtMs`. */
+  elapsedMs: z.number(),
+});
+
+export type RideTimer = z.infer<typeof rideTimerSchema>;
+
 /** The ride in progress. Its points are the `track_points` rows under `trackDraftId`. */
 export const rideDraftDocument = defineDocument(
   "rideDraft",
@@ -9,7 +19,7 @@ export const rideDraftDocument = defineDocument(
     status: z.enum(["recording", "paused"]),
     trackDraftId: z.string(),
     endReason: z.enum(["stopped", "interrupted"]).nullable(),
-    timer: z.object({ startedAtMs: z.number(), checkpointAtMs: z.number(), elapsedMs: z.number() }),
+    timer: rideTimerSchema,
     recorder: recorderStateSchema,
   }),
 );

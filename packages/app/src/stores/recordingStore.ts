@@ -6,14 +6,7 @@ import {
   type RidePoint,
 } from "@slipface/shared/recording";
 import { createStore, type StoreApi } from "zustand/vanilla";
-
-export interface RideTimer {
-  startedAtMs: number;
-  /** The clock at the last accepted fix or change of status. */
-  checkpointAtMs: number;
-  /** The time spent recording up to `checkpointAtMs`. */
-  elapsedMs: number;
-}
+import type { RideTimer } from "../db/recordingRepository";
 
 export interface RecordingState {
   status: "idle" | "recording" | "paused";

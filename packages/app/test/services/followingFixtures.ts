@@ -1,10 +1,8 @@
 import { offsetPosition } from "@slipface/shared/geo";
-import { appendTrackPoints } from "../../src/db/trackPointRepository";
-import { insertTrackRow } from "../../src/db/trackRepository";
 import { startGuidance } from "../../src/services/guidance/guidanceService";
-import { loadTracks } from "../../src/services/tracks/loadTracks";
 import { OPEN_DUNES } from "../support/positions";
 import { createTestPhone } from "../support/testPhone";
+import { buildTrack, saveTracks } from "./tracksSupport";
 
 export const TRACK_ID = "ridge-run";
 
@@ -13,7 +11,7 @@ export function getPosition(eastM, northM = 0) {
 }
 
 /** Saves "Ridge run", which runs due east. Each of `segments` lists the eastM of its points. */
-export function saveTrack({ services }, segments = [[0, 1000, 2000]]) {
+export function saveTrack(phone, segments = [[0, 1000, 2000]]) {
   const points = segments.flatMap((offsetsM, segmentIndex) =>
     offsetsM.map((eastM) => ({
       ...getPosition(eastM),
@@ -24,23 +22,7 @@ export function saveTrack({ services }, segments = [[0, 1000, 2000]]) {
       segmentIndex,
     })),
   );
-  const measurements = {
-    startedAt: null,
-    endedAt: null,
-    distanceM: 2000,
-    movingTimeS: null,
-    topSpeedMps: null,
-    climbM: null,
-  };
-  appendTrackPoints(services.database, TRACK_ID, points);
-  insertTrackRow(services.database, {
-    ...measurements,
-    id: TRACK_ID,
-    name: "Ridge run",
-    source: "imported",
-    points,
-  });
-  loadTracks(services);
+  saveTracks(phone, [buildTrack({ id: TRACK_ID, name: "Ridge run", distanceM: 2000, points })]);
 }
 
 export function followTrack({ services }, direction = "forward", refId = TRACK_ID) {

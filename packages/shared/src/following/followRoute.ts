@@ -1,5 +1,6 @@
 import { computeDistanceM, interpolatePosition, type LatLon } from "../geo";
 import { buildTrackLines, type LinePoint, type TrackLine } from "../trackLines";
+import { SECOND_MS } from "../units";
 import { createSpatialIndex, type SpatialIndex } from "./spatialIndex";
 
 export const FOLLOW_DIRECTIONS = ["forward", "reverse"] as const;
@@ -35,7 +36,7 @@ export interface FollowRoute {
 
 /** An imported log keeps its points while parked, and their drift can add up to kilometers. */
 function isDrift(previous: LinePoint, point: LinePoint, stepM: number): boolean {
-  const elapsedS = previous.t === null || point.t === null ? 0 : (point.t - previous.t) / 1000;
+  const elapsedS = previous.t === null || point.t === null ? 0 : (point.t - previous.t) / SECOND_MS;
   return stepM < Math.min(MAX_DRIFT_SPEED_MPS * elapsedS, MAX_DRIFT_DISTANCE_M);
 }
 

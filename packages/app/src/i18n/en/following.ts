@@ -6,7 +6,6 @@ export const following = {
   remainingUnit: "{{unit}} to go",
   nextPoint: "Next point",
   toTrack: "To track",
-  finish: "Finish",
   progress: "Progress along the track",
   reverse: "Reverse",
   stop: "Stop following",
@@ -21,5 +20,4 @@ export const following = {
   draftTooShort: "You're still at the start of this ride.",
   emptyTitle: "Not following a track",
   emptyMessage: "Open one of your tracks, then tap Follow forward or Follow reverse.",
-  openTracks: "Open Tracks",
 } as const;

@@ -7,7 +7,7 @@ export const tracks = {
   noDate: "No date",
   undatedSection: "Routes and undated",
   sources: { phone: "Phone", watch: "Watch", imported: "Imported" },
-  openTracks: "See all tracks",
+  openTracks: "Open Tracks",
   actions: {
     open: "More actions for {{name}}",
     rename: "Rename",

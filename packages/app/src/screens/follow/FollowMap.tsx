@@ -39,7 +39,7 @@ export function FollowMap({ nextPosition }: { nextPosition: LatLon | undefined }
         ...FINISH_PIN,
         lat: finish.lat,
         lon: finish.lon,
-        label: t("following.finish"),
+        label: t("tracks.detail.finish"),
       });
     if (lat !== undefined && lon !== undefined)
       followPins.push({ ...NEXT_POINT_PIN, lat, lon, label: t("following.nextPoint") });

@@ -54,7 +54,7 @@ export function FollowScreen(): ReactNode {
           title={t("following.emptyTitle")}
           message={t("following.emptyMessage")}
         >
-          <Button label={t("following.openTracks")} onPress={() => navigateFromRoot("/tracks")} />
+          <Button label={t("tracks.openTracks")} onPress={() => navigateFromRoot("/tracks")} />
         </EmptyState>
       </Screen>
     );

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LocationAccessNotice } from "../../components/location/LocationAccessNotice";
+import { TrackCard } from "../../components/tracks/TrackCard";
 import { Section, Text } from "../../components/ui";
 import { useAppStore } from "../../hooks/useAppStore";
 import { SPACING } from "../../theme/tokens";
-import { TrackCard } from "../tracks/TrackCard";
 
 export function IdlePanel(): ReactNode {
   const { t } = useTranslation();

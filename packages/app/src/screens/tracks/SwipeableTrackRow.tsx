@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { TrackActionStep } from "../../components/tracks/TrackActions";
+import { TrackCard } from "../../components/tracks/TrackCard";
 import { Icon, IconButton, Text, Touchable } from "../../components/ui";
 import { useTheme } from "../../providers/ThemeProvider";
 import type { ListedTrack } from "../../stores/trackStore";
 import { RADIUS, SPACING } from "../../theme/tokens";
-import { TrackCard } from "./TrackCard";
 
 interface SwipeableTrackRowProps {
   track: ListedTrack;

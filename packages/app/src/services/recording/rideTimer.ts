@@ -1,4 +1,5 @@
-import type { RecordingState, RideTimer } from "../../stores/recordingStore";
+import type { RideTimer } from "../../db/recordingRepository";
+import type { RecordingState } from "../../stores/recordingStore";
 
 /** Returns the time spent recording, without pauses. A backward clock step adds nothing. */
 export function computeElapsedMs({ status, timer }: RecordingState, nowMs: number): number {

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { TrackCard } from "../../../components/tracks/TrackCard";
 import {
   Divider,
   Icon,
@@ -18,7 +19,6 @@ import type { Figure } from "../../../i18n/createFormatter";
 import { navigateFromRoot } from "../../../navigation/navigate";
 import type { ImportSummary } from "../../../stores/trackStore";
 import { SPACING } from "../../../theme/tokens";
-import { TrackCard } from "../TrackCard";
 import { FileCard } from "./FileCard";
 import { ImportFrame } from "./ImportFrame";
 
