@@ -1,3 +1,4 @@
+export * from "./DistanceRow";
 export * from "./ListFilters";
 export * from "./ListStatus";
 export * from "./useListControls";

@@ -1,10 +1,10 @@
 import type { Waypoint } from "@slipface/shared/schemas";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { DistanceLabel } from "../../components/location/DistanceLabel";
-import { Card, PinBadge, Text, Touchable } from "../../components/ui";
-import { useLayout } from "../../hooks/useLayout";
+import { DistanceRow } from "../../components/distanceList";
+import { PinBadge, Text } from "../../components/ui";
 import { formatDateTime } from "../../i18n/dates";
 import { WAYPOINT_PIN_COLORS } from "../../theme/colors";
 import { SPACING } from "../../theme/tokens";
@@ -19,33 +19,32 @@ export const WaypointRow = memo(function WaypointRow({
 }: {
   waypoint: Waypoint;
 }): ReactNode {
-  const { hasLargeText } = useLayout();
+  const { t } = useTranslation();
+  const { name, note, color, createdAt } = waypoint;
   return (
-    <Touchable onPress={() => openWaypoint(waypoint)} style={styles.row}>
-      <Card style={styles.card}>
-        <PinBadge icon="map-marker" color={WAYPOINT_PIN_COLORS[waypoint.color]} size={44} />
-        <View style={styles.text}>
-          <Text testID="waypoint-name" variant="bodyStrong">
-            {waypoint.name}
-          </Text>
-          <Text variant="caption" color="mutedText" numberOfLines={1}>
-            {waypoint.note || formatDateTime(waypoint.createdAt)}
-          </Text>
-          {hasLargeText && <DistanceLabel isInline position={waypoint} />}
+    <DistanceRow
+      position={waypoint}
+      leading={
+        <View style={styles.badge}>
+          <PinBadge icon="map-marker" color={WAYPOINT_PIN_COLORS[color]} size={44} />
         </View>
-        {!hasLargeText && <DistanceLabel position={waypoint} />}
-      </Card>
-    </Touchable>
+      }
+      onPress={() => openWaypoint(waypoint)}
+    >
+      <Text
+        testID="waypoint-name"
+        aria-label={`${name}, ${t(`waypoints.colors.${color}`)}`}
+        variant="bodyStrong"
+      >
+        {name}
+      </Text>
+      <Text variant="caption" color="mutedText" numberOfLines={1}>
+        {note || formatDateTime(createdAt)}
+      </Text>
+    </DistanceRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-  },
-  text: { flex: 1 },
+  badge: { paddingVertical: SPACING.sm, paddingLeft: SPACING.sm },
 });
