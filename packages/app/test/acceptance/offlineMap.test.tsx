@@ -184,7 +184,7 @@ describe("Mark Camp", () => {
     expect(screen.getByRole("heading", { name: "Location is not allowed" })).toBeOnTheScreen();
   });
 
-  test("holds a dialog back while a sheet is open, and shows it afterward", async () => {
+  test("defers a dialog until the open sheet closes", async () => {
     const { phone, app } = await openMap({ access: "denied" });
     await app.pressButton("Legend");
     await act(() => markCamp(phone.services));
@@ -330,7 +330,7 @@ describe("closure entry", () => {
     );
   });
 
-  test("says that the banner rests on the last fix once that is stale", async () => {
+  test("changes the banner title when the fix is stale", async () => {
     const { app } = await openMap();
     await app.deliverFix(INSIDE_WILDERNESS);
 

@@ -2,7 +2,7 @@ import type { CameraMode, MapCamera, MapLine, MapPin } from "@slipface/map";
 import type { LatLon } from "@slipface/shared/geo";
 import { router, useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout";
@@ -14,7 +14,7 @@ import { CameraButtons } from "./CameraButtons";
 import { RiderMapView } from "./RiderMapView";
 import { ScaleBar } from "./ScaleBar";
 import { useIsMapDimmed } from "./useIsMapDimmed";
-import { RIDING_ZOOM, type MapCameraControl } from "./useMapCamera";
+import type { MapCameraControl } from "./useMapCamera";
 
 const NEXT_CAMERA_MODE: Record<CameraMode, CameraMode> = {
   northUp: "follow",
@@ -116,7 +116,7 @@ export function DuneMap({
         </View>
         <CameraButtons
           cameraMode={mode}
-          isHorizontal={freeHeight < MIN_COLUMN_HEIGHT}
+          isHorizontal={hasButtonRow}
           onZoom={(zoomDelta) => mapRef.current?.zoomBy(zoomDelta)}
           onCycleCameraMode={() => void cycleCameraMode()}
         />
