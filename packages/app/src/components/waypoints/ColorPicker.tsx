@@ -31,6 +31,8 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
             style={[
               styles.swatch,
               { backgroundColor: WAYPOINT_PIN_COLORS[color] },
+              // Black is invisible on a dark sheet without an outline.
+              color === "black" && { borderWidth: 1, borderColor: colors.mutedText },
               color === value && { borderWidth: 3, borderColor: colors.text },
             ]}
           >

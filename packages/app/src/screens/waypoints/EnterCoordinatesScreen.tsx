@@ -10,6 +10,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Screen } from "../../components/layout";
 import { OffsetCard } from "../../components/location/OffsetCard";
 import { PositionNotices } from "../../components/location/PositionNotices";
+import { RiderCenteredMap } from "../../components/map/ActivityMap";
 import { SpotMap } from "../../components/map/SpotMap";
 import {
   Button,
@@ -21,6 +22,7 @@ import {
   TextField,
 } from "../../components/ui";
 import { NewWaypointSheet } from "../../components/waypoints/NewWaypointSheet";
+import { useLayout } from "../../hooks/useLayout";
 import { RADIUS } from "../../theme/tokens";
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -44,11 +46,12 @@ function AcceptedFormats(): ReactNode {
 }
 
 function SpotPreview({ position }: { position: LatLon }): ReactNode {
+  const { isWide } = useLayout();
   const coordinates = formatDecimalDegrees(position);
   return (
     <>
       <PositionNotices position={position} />
-      {isInsideBounds(position, AREA_BOUNDS) ? (
+      {!isWide && isInsideBounds(position, AREA_BOUNDS) ? (
         <View style={styles.map}>
           <SafeAreaInsetsContext value={NO_INSETS}>
             <SpotMap position={position} label={coordinates} />
@@ -88,6 +91,13 @@ export function EnterCoordinatesScreen(): ReactNode {
   return (
     <Screen
       title={t("waypoints.coordinates.title")}
+      sideMap={
+        position ? (
+          <SpotMap position={position} label={formatDecimalDegrees(position)} />
+        ) : (
+          <RiderCenteredMap />
+        )
+      }
       footer={
         <Button
           icon="map-marker-plus"
