@@ -59,6 +59,19 @@ defineScreen("record-save", async (app) => {
   await app.pressButton("Stop");
 });
 
+defineState("record-save-failed", async (app) => {
+  await recordRide(app);
+  await app.pressButton("Stop");
+  await app.expectText("Save ride");
+  await app.page.evaluate(() => {
+    globalThis.slipface.services.database.transaction = () => {
+      throw new Error("database or disk is full");
+    };
+  });
+  await app.pressButton("Save");
+  await app.expectText("Couldn't save");
+});
+
 defineState("record-discard", async (app) => {
   await recordRide(app);
   await app.pressButton("Stop");

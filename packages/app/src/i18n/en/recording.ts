@@ -10,7 +10,8 @@ export const recording = {
   idle: {
     title: "Record a ride",
     message: "It keeps going with the phone locked, and can lead you back.",
-    lastRide: "Last ride",
+    recentRides_one: "Last ride",
+    recentRides_other: "Recent rides",
   },
   signalLost: {
     title: "No GPS, so nothing is being recorded",

@@ -5,13 +5,17 @@ import { LocationAccessNotice } from "../../components/location/LocationAccessNo
 import { TrackCard } from "../../components/tracks/TrackCard";
 import { Section, Text } from "../../components/ui";
 import { useAppStore } from "../../hooks/useAppStore";
+import { useLayout } from "../../hooks/useLayout";
 import { SPACING } from "../../theme/tokens";
+
+const RECENT_RIDE_COUNT = { phone: 1, tablet: 4 };
 
 export function IdlePanel(): ReactNode {
   const { t } = useTranslation();
-  const lastRide = useAppStore("tracks", ({ tracks }) =>
-    tracks.find(({ source }) => source !== "imported"),
-  );
+  const { isWide, isShort } = useLayout();
+  const recentRides = useAppStore("tracks", (state) => state.tracks)
+    .filter(({ source }) => source !== "imported")
+    .slice(0, isWide && !isShort ? RECENT_RIDE_COUNT.tablet : RECENT_RIDE_COUNT.phone);
   return (
     <>
       <View style={styles.introduction}>
@@ -21,9 +25,11 @@ export function IdlePanel(): ReactNode {
         <Text color="mutedText">{t("recording.idle.message")}</Text>
       </View>
       <LocationAccessNotice />
-      {lastRide && (
-        <Section title={t("recording.idle.lastRide")}>
-          <TrackCard track={lastRide} />
+      {recentRides.length > 0 && (
+        <Section title={t("recording.idle.recentRides", { count: recentRides.length })}>
+          {recentRides.map((track) => (
+            <TrackCard key={track.id} track={track} />
+          ))}
         </Section>
       )}
     </>

@@ -6,13 +6,15 @@ import { ActivityMap } from "../../components/map/ActivityMap";
 import { useRiderCamera } from "../../components/map/useRiderCamera";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useWakeLock } from "../../hooks/useWakeLock";
-import { SPACING } from "../../theme/tokens";
+import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
 import { GpsChip } from "../map/GpsChip";
 import { IdlePanel } from "./IdlePanel";
 import { NotificationsRow } from "./NotificationsRow";
 import { BackToStartButton, RideControls } from "./RideControls";
 import { RidePanel } from "./RidePanel";
 import { RideStatusChip } from "./RideStatusChip";
+
+const CHIP_ROW_HEIGHT = TOUCH_SIZE.regular + SPACING.md;
 
 export function RecordScreen(): ReactNode {
   const camera = useRiderCamera();
@@ -23,7 +25,7 @@ export function RecordScreen(): ReactNode {
   return (
     <PanelScreen
       hasBackButton={false}
-      media={<ActivityMap camera={camera} />}
+      media={<ActivityMap camera={camera} topClearance={CHIP_ROW_HEIGHT} />}
       mediaActions={
         <View style={styles.chips}>
           {isFocused && <RideStatusChip />}

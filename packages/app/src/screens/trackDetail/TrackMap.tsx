@@ -3,14 +3,15 @@ import type { Bounds, LatLon } from "@slipface/shared/geo";
 import type { TrackLine } from "@slipface/shared/trackLines";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { DuneMap } from "../../components/map/DuneMap";
 import { useMapCamera } from "../../components/map/useMapCamera";
 import { useMapPins } from "../../components/map/useMapPins";
 import { PIN_COLORS } from "../../theme/colors";
+import { TOUCH_SIZE } from "../../theme/tokens";
 
-// Fractions of the track's extent. They keep its ends clear of the buttons, most of which are at the right.
-const MARGIN_RATIO = 0.12;
-const EAST_MARGIN_RATIO = 0.28;
+/** Below this height, in points, the map has no room for the track between its two rows of buttons. */
+const MAX_SMALL_PHONE_HEIGHT = 600;
 
 interface TrackMapProps {
   outline: readonly LatLon[];
@@ -18,15 +19,6 @@ interface TrackMapProps {
   bounds: Bounds;
   /** The position selected in the elevation chart. */
   cursor: LatLon | null;
-}
-
-function addMargins({ west, south, east, north }: Bounds): Bounds {
-  return {
-    west: west - MARGIN_RATIO * (east - west),
-    south: south - MARGIN_RATIO * (north - south),
-    east: east + EAST_MARGIN_RATIO * (east - west),
-    north: north + MARGIN_RATIO * (north - south),
-  };
 }
 
 /** Returns a dot at `position`, or no pin if there is none. */
@@ -53,7 +45,9 @@ function buildDotPins(
 
 export function TrackMap({ outline, trackLines, bounds, cursor }: TrackMapProps): ReactNode {
   const { t } = useTranslation();
-  const camera = useMapCamera({ bounds: addMargins(bounds) });
+  const camera = useMapCamera({ bounds });
+  const { width, height } = useWindowDimensions();
+  const isSmallPhone = Math.max(width, height) < MAX_SMALL_PHONE_HEIGHT;
   const mapPins = useMapPins();
   const lines = useMemo(
     () =>
@@ -78,5 +72,12 @@ export function TrackMap({ outline, trackLines, bounds, cursor }: TrackMapProps)
     ],
     [mapPins, outline, cursor, t],
   );
-  return <DuneMap camera={camera} pins={pins} lines={lines} />;
+  return (
+    <DuneMap
+      camera={camera}
+      pins={pins}
+      lines={lines}
+      topClearance={isSmallPhone ? 0 : TOUCH_SIZE.regular}
+    />
+  );
 }
