@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { computeDistanceM } from "../geo";
-import { ARRIVAL_RADIUS_M } from "../guidance";
+import { ARRIVAL_RADIUS_M, ARRIVAL_TIMEOUT_MS } from "../guidance";
 import { isRedelivery, MAX_FIX_ACCURACY_M, type LocationFix } from "../location";
 import { latLonSchema } from "../schemas";
 import type { FollowRoute } from "./followRoute";
@@ -13,8 +13,6 @@ import {
 import { progressSchema, reverseProgress, updateProgress, type Progress } from "./progress";
 import { travelDirectionSchema, updateTravelDirection } from "./travelDirection";
 
-/** Following ends this long after the finish, so that the GPS does not keep running. */
-const FINISH_TIMEOUT_MS = 120_000;
 /** A ride often ends with maneuvers around camp, which the rider need not repeat. */
 const MAX_FINISH_REMAINING_M = 100;
 
@@ -73,7 +71,7 @@ export function updateFollowState(
   offTrackM: number,
 ): FollowResult {
   if (state.finishedAtMs !== null) {
-    return { state, events: fix.t - state.finishedAtMs >= FINISH_TIMEOUT_MS ? ["timedOut"] : [] };
+    return { state, events: fix.t - state.finishedAtMs >= ARRIVAL_TIMEOUT_MS ? ["timedOut"] : [] };
   }
   const isRepeated = state.lastFixTimeMs !== null && isRedelivery({ t: state.lastFixTimeMs }, fix);
   if (isRepeated) return { state, events: [] };
