@@ -3,25 +3,38 @@ const path = require("node:path");
 const serveStatic = require("serve-static");
 const { findTilesDirectory } = require("./findTilesDirectory");
 
+/** @typedef {import("serve-static").RequestHandler<import("node:http").ServerResponse>} Middleware */
+
 const TILES_PATH = "/tiles";
 
 /**
- * Returns Expo's Metro configuration, with the basemap served at /tiles. A page that Metro serves
- * cannot open the bundled tiles, so the OpenLayers renderer loads them from there in development.
- * @param {string} projectRoot
+ * Serves the basemap at /tiles. A page that Metro serves cannot open the bundled tiles, so the
+ * OpenLayers renderer loads them from there in development.
+ * @param {Middleware} serveBundles
+ * @returns {Middleware}
  */
-function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+function addTileRoute(serveBundles) {
   const serveTiles = serveStatic(findTilesDirectory(), { fallthrough: false });
-  // Outside these directories Metro reads files on demand, and does not notice new ones.
-  config.watchFolders = [path.join(__dirname, "../..")];
-  config.resolver.sourceExts.push("sql");
-  config.server.enhanceMiddleware = (serveBundles) => (request, response, next) => {
-    if (!request.url.startsWith(`${TILES_PATH}/`)) return serveBundles(request, response, next);
+  return (request, response, next) => {
+    if (!request.url?.startsWith(`${TILES_PATH}/`)) return serveBundles(request, response, next);
     request.url = request.url.slice(TILES_PATH.length);
     return serveTiles(request, response, next);
   };
-  return config;
+}
+
+/**
+ * @param {string} projectRoot
+ * @returns {import("expo/metro-config").MetroConfig}
+ */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  return {
+    ...config,
+    // Outside these directories Metro reads files on demand, and does not notice new ones.
+    watchFolders: [path.join(__dirname, "../..")],
+    resolver: { ...config.resolver, sourceExts: [...config.resolver.sourceExts, "sql"] },
+    server: { ...config.server, enhanceMiddleware: addTileRoute },
+  };
 }
 
 module.exports = { createMetroConfig };

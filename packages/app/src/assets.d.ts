@@ -8,3 +8,9 @@ declare module "*.png" {
   const assetId: number;
   export default assetId;
 }
+
+// Babel inlines an imported migration as a string.
+declare module "*.sql" {
+  const statements: string;
+  export default statements;
+}

@@ -23,8 +23,10 @@ export async function createTestPhone({
   settings = { disclaimerAccepted: true },
   config = {},
   deviceOverrides = {},
+  databaseDump = "",
 } = {}) {
   const sqlite = new (await sqlJsPromise).Database();
+  sqlite.exec(databaseDump);
   const executedStatements = [];
   const database = drizzle(sqlite, { logger: { logQuery: (sql) => executedStatements.push(sql) } });
 

@@ -9,4 +9,3 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // a7382f04f7efb6df8b896702461dd816f5198d0a  -
