@@ -1,11 +1,12 @@
 import type { GuidanceTarget } from "@slipface/shared/guidance";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { GuidanceContent } from "../services/surfaces/surfaceDevices";
 
 /** What was last sent to the lock screen. */
 export interface SentGuidance {
   target: GuidanceTarget;
-  content: GuidanceContent;
+  /** The content without `staleAtMs`. */
+  visibleJson: string;
+  staleAtMs: number | null;
   sentAtMs: number;
 }
 

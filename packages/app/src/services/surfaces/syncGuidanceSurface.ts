@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@slipface/shared/units";
+import type { SentGuidance } from "../../stores/surfaceStore";
 import type { Services } from "../types";
 import { buildGuidanceContent } from "./buildGuidanceContent";
 import type { GuidanceContent } from "./surfaceDevices";
@@ -7,14 +8,9 @@ const MIN_UPDATE_INTERVAL_MS = SECOND_MS;
 /** Fixes at a standstill change only `staleAtMs`, and every update costs a native render. */
 const MIN_STALE_TIME_CHANGE_MS = 10 * SECOND_MS;
 
-function hasContentChanged(
-  { staleAtMs: sentStaleAtMs, ...sentFields }: GuidanceContent,
-  { staleAtMs, ...fields }: GuidanceContent,
-): boolean {
-  return (
-    JSON.stringify(fields) !== JSON.stringify(sentFields) ||
-    Math.abs((staleAtMs ?? 0) - (sentStaleAtMs ?? 0)) >= MIN_STALE_TIME_CHANGE_MS
-  );
+function isUpdateNeeded(sent: SentGuidance, next: SentGuidance): boolean {
+  const staleTimeChangeMs = Math.abs((next.staleAtMs ?? 0) - (sent.staleAtMs ?? 0));
+  return next.visibleJson !== sent.visibleJson || staleTimeChangeMs >= MIN_STALE_TIME_CHANGE_MS;
 }
 
 async function startGuidanceSurface(
@@ -56,9 +52,13 @@ export async function syncGuidanceSurface(services: Services): Promise<void> {
   if (isThrottled || (isStarted && isGuidanceRefused)) return;
 
   const content = buildGuidanceContent(services);
-  if (!content || (isStarted && !hasContentChanged(sent.content, content))) return;
+  if (!content) return;
 
-  stores.surfaces.setState({ guidance: { target, content, sentAtMs: nowMs } });
+  const { staleAtMs, ...visibleContent } = content;
+  const next = { target, visibleJson: JSON.stringify(visibleContent), staleAtMs, sentAtMs: nowMs };
+  if (isStarted && !isUpdateNeeded(sent, next)) return;
+
+  stores.surfaces.setState({ guidance: next });
   if (isStarted) await devices.surfaces.guidance.update(content);
   else await startGuidanceSurface(services, content);
 }
