@@ -13,8 +13,9 @@ const READING_WIDGET_OPTIONS = {
   },
   android: {
     initialLayout,
-    minWidth: 140,
-    minHeight: 140,
+    // A launcher ignores the target cell counts if the minimum size needs more cells.
+    minWidth: 110,
+    minHeight: 110,
     targetCellWidth: 2,
     targetCellHeight: 2,
   },

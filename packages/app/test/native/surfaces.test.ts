@@ -139,6 +139,14 @@ describe("Android", () => {
     expect(findComponent("receiver", `.${name}Provider`)).toBeDefined();
   });
 
+  test.each(["camp", "weather"])("the %s widget's minimum size fits 2 × 2 cells", async (name) => {
+    const { "appwidget-provider": provider } = await XML.readXMLAsync({
+      path: path.join(MAIN_DIRECTORY, `res/xml/${name}_widget_info.xml`),
+    });
+
+    expect(provider.$).toMatchObject({ "android:minWidth": "110dp", "android:minHeight": "110dp" });
+  });
+
   test("the action activity is not exported and has its own task", () => {
     expect(findComponent("activity", ACTIVITY_CLASS).$).toMatchObject({
       "android:exported": "false",

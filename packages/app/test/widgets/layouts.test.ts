@@ -220,6 +220,35 @@ if (Platform.OS === "ios") {
     expect(listTexts(compactTrailing)).toEqual([content.distance]);
   });
 
+  test.each(["compactLeading", "bannerSmall"])(
+    "%s keeps the arrow beside a warning",
+    async (sectionName) => {
+      const content = buildGuidanceContent((await createGuidingPhone(INSIDE_WILDERNESS)).services);
+
+      const views = listViews(renderGuidance(content)[sectionName]);
+
+      expect(views.flatMap(({ props }) => props.systemName ?? [])).toEqual([
+        "location.north.fill",
+        "nosign",
+      ]);
+    },
+  );
+
+  test.each([campWidget, actionsWidget])(
+    "$name adds margins only where iOS adds none",
+    (widget) => {
+      function getPadding(environment) {
+        const tree = renderWidget(widget, widget.initialProps.content, environment);
+        return listModifiers(tree).find(({ $type }) => $type === "padding").all;
+      }
+
+      expect(getPadding({})).toBe(16);
+      expect(
+        getPadding({ widgetContentMargins: { top: 16, bottom: 16, leading: 16, trailing: 16 } }),
+      ).toBe(0);
+    },
+  );
+
   test("the largest content fits the 4 KB that ActivityKit allows", async () => {
     const content = buildGuidanceContent((await createGuidingPhone(INSIDE_WILDERNESS)).services);
 

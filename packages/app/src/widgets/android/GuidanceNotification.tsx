@@ -47,7 +47,9 @@ export function GuidanceNotification(
     );
   }
 
-  function renderWarning(warning: GuidanceWarning, verticalPadding: number): ReactElement {
+  /** The collapsed notification has room for the text alone. */
+  function renderWarning(warning: GuidanceWarning, isExpanded: boolean): ReactElement {
+    const verticalPadding = isExpanded ? spacing.sm : 0;
     const isClosure = warning.kind === "closure";
     const color = isClosure ? colors.onClosure : colors.onWarning;
     return (
@@ -60,12 +62,14 @@ export function GuidanceNotification(
           padding(spacing.sm, verticalPadding, spacing.sm, verticalPadding),
         ]}
       >
-        <Image
-          source={{ uri: `surface_${warning.kind}` }}
-          tint={color}
-          modifiers={[size(16, 16)]}
-        />
-        <Spacer modifiers={[width(spacing.sm)]} />
+        {isExpanded && (
+          <Image
+            source={{ uri: `surface_${warning.kind}` }}
+            tint={color}
+            modifiers={[size(16, 16)]}
+          />
+        )}
+        {isExpanded && <Spacer modifiers={[width(spacing.sm)]} />}
         <Text color={color} maxLines={1} style={{ fontSize: 14, fontWeight: "bold" }}>
           {warning.text}
         </Text>
@@ -90,7 +94,7 @@ export function GuidanceNotification(
       36,
       <Column>
         {renderHeading(`${figures} · ${content.title}`, 17)}
-        {firstWarning && !content.isStale ? renderWarning(firstWarning, 0) : caption}
+        {firstWarning && !content.isStale ? renderWarning(firstWarning, false) : caption}
       </Column>,
     ),
     expanded: (
@@ -105,7 +109,7 @@ export function GuidanceNotification(
         )}
         {content.warnings.map((warning) => (
           <Box key={warning.kind} modifiers={[fillMaxWidth(), padding(0, spacing.sm, 0, 0)]}>
-            {renderWarning(warning, spacing.sm)}
+            {renderWarning(warning, true)}
           </Box>
         ))}
       </Column>

@@ -24,9 +24,9 @@ export function ReadingWidget(
   function renderLine(icon: SurfaceIcon, iconColor: string, text: string): ReactElement {
     return (
       <Row key={icon} verticalAlignment="center">
-        <Image source={{ uri: `surface_${icon}` }} tint={iconColor} modifiers={[size(18, 18)]} />
+        <Image source={{ uri: `surface_${icon}` }} tint={iconColor} modifiers={[size(16, 16)]} />
         <Spacer modifiers={[width(theme.spacing.xs)]} />
-        <Text color={colors.mutedText} maxLines={1} style={{ fontSize: 14, fontWeight: "bold" }}>
+        <Text color={colors.mutedText} maxLines={2} style={{ fontSize: 13, fontWeight: "bold" }}>
           {text}
         </Text>
       </Row>
@@ -46,13 +46,13 @@ export function ReadingWidget(
         <Text
           color={content.isPrompt ? colors.primary : colors.text}
           maxLines={content.isPrompt ? 2 : 1}
-          style={{ fontSize: content.isPrompt ? 22 : 32, fontWeight: "bold" }}
+          style={{ fontSize: content.isPrompt ? 20 : 28, fontWeight: "bold" }}
         >
           {content.headline}
         </Text>
         {content.details.map((detail) => renderLine(detail.icon, colors.mutedText, detail.text))}
         {content.time && (
-          <Text color={colors.mutedText} maxLines={2} style={{ fontSize: 13 }}>
+          <Text color={colors.mutedText} maxLines={2} style={{ fontSize: 12 }}>
             {content.time.text}
           </Text>
         )}

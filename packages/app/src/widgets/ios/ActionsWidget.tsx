@@ -17,6 +17,7 @@ import {
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
 import type { WidgetEnvironment } from "expo-widgets";
@@ -49,8 +50,13 @@ export function ActionsWidget(
 
   // A tinted home screen gives every opaque view one color, which would hide a label on its fill.
   const hasFills = environment.widgetRenderingMode === "fullColor";
+  // iOS 16 adds no content margins.
+  const margin = environment.widgetContentMargins ? 0 : theme.spacing.lg;
   return (
-    <HStack spacing={theme.spacing.sm} modifiers={[containerBackground(colors.card, "widget")]}>
+    <HStack
+      spacing={theme.spacing.sm}
+      modifiers={[padding({ all: margin }), containerBackground(colors.card, "widget")]}
+    >
       {buttons.map((button) => {
         const isPrimary = hasFills && button === mainButton;
         const fillColor = isPrimary ? colors.primary : colors.mutedSurface;

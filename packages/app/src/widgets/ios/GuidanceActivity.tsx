@@ -7,6 +7,7 @@ import {
   font,
   foregroundStyle,
   frame,
+  layoutPriority,
   lineLimit,
   minimumScaleFactor,
   monospacedDigit,
@@ -114,44 +115,49 @@ export function GuidanceActivity(
         font({ size: 13 }),
         foregroundStyle(isStale ? colors.warningText : colors.mutedText),
         lineLimit(1),
+        minimumScaleFactor(0.7),
+        // The caption says what the arrow is relative to, so a long title is truncated first.
+        layoutPriority(1),
       ]}
     >
       {caption}
     </Text>
   );
-  const heading = (
-    <HStack alignment="firstTextBaseline">
-      {title}
-      <Spacer />
-      {captionLine}
-    </HStack>
-  );
   const bearing = renderFigure(content.bearing, 22, content.bearing);
   const warnings = content.warnings.map((warning) => renderWarning(warning, true));
   const firstWarning = content.warnings[0];
-  const statusIcon = firstWarning ? renderWarning(firstWarning, false) : renderArrow(22);
-  const bannerModifiers = [
-    padding({ all: spacing.md }),
-    activityBackgroundTint(colors.card),
-    widgetURL(content.url),
-  ];
+  const warningIcon = firstWarning && renderWarning(firstWarning, false);
+  const bannerModifiers = [activityBackgroundTint(colors.card), widgetURL(content.url)];
 
   return {
+    // iOS clips the banner at 160 pt, which this reaches with two warnings.
     banner: (
-      <VStack spacing={spacing.xs} modifiers={bannerModifiers}>
-        {heading}
+      <VStack spacing={spacing.xs} modifiers={[padding({ all: spacing.md }), ...bannerModifiers]}>
         <HStack spacing={spacing.md}>
-          {renderArrow(48)}
-          {renderDistance(40)}
-          <Spacer minLength={0} />
-          {bearing}
+          {renderArrow(56)}
+          <VStack alignment="leading" spacing={0}>
+            {title}
+            <HStack alignment="firstTextBaseline">
+              {renderDistance(34)}
+              <Spacer />
+              {bearing}
+            </HStack>
+            {captionLine}
+          </VStack>
         </HStack>
         {warnings}
       </VStack>
     ),
+    // The Smart Stack of the smallest watch is about 70 pt high.
     bannerSmall: (
-      <HStack spacing={spacing.sm} modifiers={bannerModifiers}>
-        {statusIcon}
+      <HStack
+        spacing={spacing.sm}
+        modifiers={[padding({ horizontal: spacing.sm, vertical: spacing.xs }), ...bannerModifiers]}
+      >
+        <VStack spacing={spacing.xs}>
+          {renderArrow(24)}
+          {warningIcon}
+        </VStack>
         <VStack alignment="leading" spacing={0}>
           {title}
           {renderDistance(22)}
@@ -159,15 +165,24 @@ export function GuidanceActivity(
         </VStack>
       </HStack>
     ),
-    compactLeading: renderLink(statusIcon),
+    compactLeading: renderLink(
+      <HStack spacing={spacing.xs}>
+        {renderArrow(20)}
+        {warningIcon}
+      </HStack>,
+    ),
     compactTrailing: renderLink(renderDistance(15)),
-    minimal: renderLink(statusIcon),
+    minimal: renderLink(warningIcon ?? renderArrow(20)),
     expandedLeading: renderArrow(44),
     expandedCenter: renderDistance(32),
     expandedTrailing: bearing,
     expandedBottom: renderLink(
       <VStack spacing={spacing.xs} modifiers={[padding({ horizontal: spacing.sm })]}>
-        {heading}
+        <HStack alignment="firstTextBaseline">
+          {title}
+          <Spacer />
+          {captionLine}
+        </HStack>
         {warnings[0]}
       </VStack>,
     ),

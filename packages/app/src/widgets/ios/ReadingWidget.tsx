@@ -7,6 +7,7 @@ import {
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   textCase,
   widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
@@ -91,9 +92,15 @@ export function ReadingWidget(
         font({ size: 36, weight: "bold" }),
         foregroundStyle(isStale ? colors.mutedText : colors.text),
       ];
+  // iOS 16 adds no content margins.
+  const margin = environment.widgetContentMargins ? 0 : theme.spacing.lg;
   return renderFrame(
     colors.card,
-    <VStack alignment="leading" spacing={0} modifiers={[foregroundStyle(colors.mutedText)]}>
+    <VStack
+      alignment="leading"
+      spacing={0}
+      modifiers={[foregroundStyle(colors.mutedText), padding({ all: margin })]}
+    >
       <HStack spacing={theme.spacing.xs}>
         <Image systemName={symbol} size={15} color={colors.primary} />
         <Text modifiers={[font({ size: 13, weight: "semibold" }), textCase("uppercase")]}>
