@@ -21,6 +21,15 @@ export function intersectWindows(first: PixelWindow, second: PixelWindow): Pixel
   return width > 0 && height > 0 ? { left, top, width, height } : null;
 }
 
+/** Returns the smallest window that contains all of `windows`. */
+export function computeBoundingWindow(windows: readonly PixelWindow[]): PixelWindow {
+  const left = Math.min(...windows.map((window) => window.left));
+  const top = Math.min(...windows.map((window) => window.top));
+  const right = Math.max(...windows.map((window) => window.left + window.width));
+  const bottom = Math.max(...windows.map((window) => window.top + window.height));
+  return { left, top, width: right - left, height: bottom - top };
+}
+
 export function expandWindow(window: PixelWindow, marginPx: number): PixelWindow {
   return {
     left: window.left - marginPx,

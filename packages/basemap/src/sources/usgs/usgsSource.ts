@@ -3,9 +3,10 @@ import { mkdir } from "node:fs/promises";
 import { getErrorMessage } from "../../errors";
 import type { Georeference } from "../../grid/georeference";
 import { WORLD_SIZE } from "../../grid/mercator";
-import { expandWindow } from "../../grid/pixelWindow";
+import { computeBoundingWindow, expandWindow, getCellWindow } from "../../grid/pixelWindow";
 import { computePixelSize, computeZoomResolutionM, getWorldGrid } from "../../grid/tileGrid";
 import { runStage, type Progress } from "../../progress";
+import { CHUNK_SIZE_PX } from "../../terrain/pyramid";
 import type { Coverage, Raster, RasterBlock, RasterSource, SourceMetadata } from "../types";
 import { loadAcquisitionPeriod } from "./acquisitionDates";
 import type { RequestPolicy } from "./client";
@@ -82,17 +83,24 @@ function planRaster(
 ): { raster: Raster; requests: ImageRequest[] } {
   const { kind, format, marginPx, metadata } = service;
   const downloads = blocks.map(({ window, chunks }) => {
-    const grid = getWorldGrid(expandWindow(window, marginPx), zoom);
+    const imageWindow = expandWindow(window, marginPx);
     const request = createImageRequest(
       getServiceUrl(service, options),
       format,
-      grid,
+      getWorldGrid(imageWindow, zoom),
       options.cacheDirectory,
     );
-    const fileWindow = { ...window, left: marginPx, top: marginPx };
+    const rasterWindow = computeBoundingWindow(
+      chunks.map((chunk) => getCellWindow(chunk, CHUNK_SIZE_PX)),
+    );
+    const fileWindow = {
+      ...rasterWindow,
+      left: rasterWindow.left - imageWindow.left,
+      top: rasterWindow.top - imageWindow.top,
+    };
     return {
       request,
-      block: { filePath: request.filePath, format, fileWindow, rasterWindow: window, chunks },
+      block: { filePath: request.filePath, format, fileWindow, rasterWindow, chunks },
     };
   });
   return {
