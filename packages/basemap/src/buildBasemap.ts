@@ -1,18 +1,16 @@
-import { writeFile } from "node:fs/promises";
+import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { wrapError } from "./errors";
 import { createMetadata } from "./metadata";
 import type { CliOptions } from "./options";
 import { stageOutput } from "./outputDirectory";
-import { renderFirstLaunchPicture } from "./pictures/renderFirstLaunchPicture";
-import { renderPlacePictures } from "./pictures/renderPlacePictures";
-import type { Progress, ProgressStage } from "./progress";
+import { planPictures, type PlannedPicture } from "./pictures/planPictures";
+import { runStage, type Progress } from "./progress";
 import { createGeoTiffSource } from "./sources/geotiff/geoTiffSource";
 import type { Raster } from "./sources/types";
 import { buildPyramids } from "./terrain/buildPyramids";
-import { createTerrainReader } from "./terrain/terrainReader";
-import type { TerrainReader } from "./terrain/types";
 import { writeTiles, type TileSummary } from "./tiles/writeTiles";
-import type { TaskRunner } from "./workers/taskRunner";
+import { TASK_CONCURRENCY, type TaskRunner } from "./workers/taskRunner";
 
 const RETRY_DELAY_MS = 2000;
 
@@ -32,26 +30,11 @@ async function loadRasters(options: CliOptions, progress: Progress): Promise<Ras
   return applyCredits(rasters, credits);
 }
 
-async function renderPictures(
-  terrain: TerrainReader,
-  { bounds, pictures, firstLaunchPicture }: CliOptions,
-  progress: Progress,
-): Promise<void> {
-  if (firstLaunchPicture !== undefined) await renderFirstLaunchPicture(terrain, firstLaunchPicture);
-  if (pictures === false) return;
-  let stage: ProgressStage | undefined;
-  try {
-    await renderPlacePictures({
-      terrain,
-      bounds,
-      outputDirectory: pictures,
-      onProgress(_completedCount, totalCount) {
-        stage ??= progress.startStage("Rendering pictures", totalCount);
-        stage.increment();
-      },
+async function createPictureDirectories(pictures: readonly PlannedPicture[]): Promise<void> {
+  for (const { label, outputPath } of pictures) {
+    await mkdir(path.dirname(outputPath), { recursive: true }).catch((error: unknown) => {
+      throw wrapError(label, error);
     });
-  } finally {
-    stage?.stop();
   }
 }
 
@@ -62,9 +45,12 @@ export async function buildBasemap(
   progress: Progress,
 ): Promise<TileSummary> {
   const coverage = { bounds: options.bounds, maxZoom: options.maxZoom };
-  const rasters = await loadRasters(options, progress);
+  // The output paths are checked first, so that a bad one does not fail after a long download.
+  const pictures = planPictures(options);
+  await createPictureDirectories(pictures);
   const output = stageOutput(options.output);
   try {
+    const rasters = await loadRasters(options, progress);
     const pyramids = await buildPyramids(rasters, output.scratchDirectory, tasks, progress);
     const summary = await writeTiles({
       ...coverage,
@@ -75,7 +61,11 @@ export async function buildBasemap(
     });
     const metadata = JSON.stringify(createMetadata(pyramids, coverage), null, 2);
     await writeFile(path.join(output.tileDirectory, "metadata.json"), `${metadata}\n`);
-    await renderPictures(createTerrainReader(pyramids), options, progress);
+    await runStage(pictures, (picture) => tasks.writePicture({ ...picture, pyramids }), {
+      label: "Rendering pictures",
+      concurrency: TASK_CONCURRENCY,
+      progress,
+    });
     output.publish();
     return summary;
   } finally {

@@ -1,6 +1,7 @@
 import { AREA_BOUNDS } from "@slipface/catalog";
 import type { Bounds } from "@slipface/shared/geo";
 import { Command, InvalidArgumentError, Option } from "commander";
+import path from "node:path";
 import { countTiles } from "./grid/tileGrid";
 
 const MAX_MERCATOR_LATITUDE = 85;
@@ -107,6 +108,16 @@ function createCommand(): Command {
     .configureOutput({ outputError: () => undefined });
 }
 
+/** A build replaces the output directory, and with it anything else that was written there. */
+function assertOutsideOutput({ output, pictures, firstLaunchPicture, cache }: CliOptions): void {
+  const paths = { pictures, "first-launch-picture": firstLaunchPicture, cache };
+  for (const [name, value] of Object.entries(paths)) {
+    if (value && (path.resolve(value) + path.sep).startsWith(path.resolve(output) + path.sep)) {
+      throw new Error(`--${name} ${value} must be outside --output ${output}`);
+    }
+  }
+}
+
 /** Throws an error that names the invalid argument. After --help, it throws one with exitCode 0. */
 export function parseOptions(commandArguments: readonly string[]): CliOptions {
   const options = createCommand().parse(commandArguments, { from: "user" }).opts<ParsedOptions>();
@@ -122,10 +133,12 @@ export function parseOptions(commandArguments: readonly string[]): CliOptions {
       `--bounds at --max-zoom ${maxZoom} needs ${tileCount} tiles; the limit is ${MAX_TILE_COUNT}`,
     );
   }
-  return {
+  const resolvedOptions: CliOptions = {
     ...options,
     maxZoom,
     output: output ?? AERIAL_TILE_DIRECTORY,
     pictures: pictures ?? (output === undefined ? AERIAL_PICTURE_DIRECTORY : false),
   };
+  assertOutsideOutput(resolvedOptions);
+  return resolvedOptions;
 }

@@ -50,6 +50,7 @@ export async function runStage<Input, Result>(
   processInput: (input: Input) => Result | Promise<Result>,
   { label, concurrency, progress }: StageOptions,
 ): Promise<Result[]> {
+  if (inputs.length === 0) return [];
   const stage = progress.startStage(label, inputs.length);
   const results: Result[] = [];
   const errors: unknown[] = [];

@@ -1,14 +1,15 @@
 import { PLACES } from "@slipface/catalog";
-import { computeBounds, offsetPosition } from "@slipface/shared/geo";
+import { computeBounds, offsetPosition, type LatLon } from "@slipface/shared/geo";
 import { mkdirSync, readdirSync, readFileSync, renameSync } from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
 import { buildBasemap } from "../src/buildBasemap";
 import { listTiles } from "../src/grid/tileGrid";
 import { parseOptions, type CliOptions } from "../src/options";
+import { FIRST_LAUNCH_VIEW } from "../src/pictures/firstLaunchView";
+import type { WritePictureTask } from "../src/pictures/writePicture";
 import { SILENT_PROGRESS } from "../src/progress";
 import * as tasks from "../src/workers/tasks";
-import { COMMAND_TIMEOUT_MS, formatBounds, runCommand } from "./support/command";
 import {
   createEarlierBasemap,
   createTemporaryDirectory,
@@ -19,7 +20,7 @@ import { GEO_KEYS, writeSurface } from "./support/geoTiff";
 import { encodeGeoTiffHeader } from "./support/geoTiffHeader";
 import { buildBounds, buildGrid } from "./support/terrain";
 
-jest.setTimeout(COMMAND_TIMEOUT_MS);
+jest.setTimeout(60_000);
 
 const GRID = buildGrid();
 const ELEVATION_PATH = writeSurface(GRID, (eastM) => 100 + eastM / 10);
@@ -29,8 +30,20 @@ function buildOptions(overrides: Partial<CliOptions> = {}): CliOptions {
   return { ...options, bounds: buildBounds(150), maxZoom: 10, ...overrides };
 }
 
+function buildOptionsAround(center: LatLon): CliOptions {
+  return buildOptions({
+    bounds: computeBounds([offsetPosition(center, -20, -20), offsetPosition(center, 20, 20)]),
+    elevation: [writeSurface(buildGrid({ resolutionM: 1000 }), () => 100)],
+  });
+}
+
+/** A picture of the real size takes seconds. */
+function writeSmallPicture(task: WritePictureTask): Promise<void> {
+  return tasks.writePicture({ ...task, format: { ...task.format, width: 40, height: 30 } });
+}
+
 function runBuild(options: CliOptions): Promise<unknown> {
-  return buildBasemap(options, tasks, SILENT_PROGRESS);
+  return buildBasemap(options, { ...tasks, writePicture: writeSmallPicture }, SILENT_PROGRESS);
 }
 
 function readMetadata({ output }: CliOptions): unknown {
@@ -82,17 +95,26 @@ test("takes a source's credit from a --credits file, also with a byte order mark
 test("renders the picture of a place inside the bounds", async () => {
   const [place] = PLACES;
   const pictures = createTemporaryDirectory();
-  const bounds = computeBounds([offsetPosition(place, -20, -20), offsetPosition(place, 20, 20)]);
-  const elevation = writeSurface(buildGrid({ resolutionM: 1000 }), () => 100);
 
-  await runCommand({
-    elevation,
-    bounds: formatBounds(bounds),
-    pictures,
-    output: createEarlierBasemap(),
-  });
+  await runBuild({ ...buildOptionsAround(place), pictures });
 
   expect(readdirSync(pictures)).toContain(place.photoAsset);
+});
+
+test("renders the first-launch picture into a new directory", async () => {
+  const firstLaunchPicture = path.join(createTemporaryDirectory(), "assets/first-launch.jpg");
+
+  await runBuild({ ...buildOptionsAround(FIRST_LAUNCH_VIEW.origin), firstLaunchPicture });
+
+  expect(await sharp(firstLaunchPicture).metadata()).toMatchObject({ format: "jpeg" });
+});
+
+test("names a --pictures path that is a file", async () => {
+  const pictures = writeTemporaryFile("");
+
+  await expect(runBuild({ ...buildOptionsAround(PLACES[0]), pictures })).rejects.toThrow(
+    `--pictures ${pictures}: `,
+  );
 });
 
 test.each([

@@ -26,6 +26,13 @@ test("reads several elevation files followed by bounds that start with a minus",
   });
 });
 
+test("reads the base URL from USGS_BASE_URL", () => {
+  const environment = jest.replaceProperty(process, "env", { USGS_BASE_URL: "http://127.0.0.1:1" });
+
+  expect(parseOptions([]).baseUrl).toBe("http://127.0.0.1:1");
+  environment.restore();
+});
+
 test("accepts spaces in the bounds", () => {
   expect(parseOptions(["--bounds", "-115.4, 32.68, -114.68, 33.25"]).bounds).toEqual(AREA_BOUNDS);
 });
@@ -42,6 +49,8 @@ test.each([
   ["--max-zoom 18", /--max-zoom.*integer from 9 to 17/],
   ["--max-zoom 12.5", /--max-zoom.*integer from 9 to 17/],
   ["--base-url localhost:8080", /--base-url.*http/],
+  ["--output out --pictures out/pictures", /--pictures out\/pictures must be outside --output/],
+  ["--output out --cache out", /--cache out must be outside --output/],
   ["--imagery a.tif", /--imagery requires --elevation/],
   ["--elevation a.tif", /--elevation requires --output/],
 ])("rejects %s", (commandLine, expectedMessage) => {

@@ -29,7 +29,7 @@ async function decodePhotograph({
     const band = new Float32Array(fileWindow.width * fileWindow.height);
     for (let index = 0; index < band.length; index++) {
       const level = Math.max(rgb[3 * index] ?? 0, rgb[3 * index + 1] ?? 0, rgb[3 * index + 2] ?? 0);
-      band[index] = level > MAX_BLACK_LEVEL ? (rgb[3 * index + channel] ?? NaN) : NaN;
+      band[index] = level > MAX_BLACK_LEVEL ? (rgb[3 * index + channel] ?? NaN) : Number.NaN;
     }
     return band;
   });
@@ -51,7 +51,7 @@ export async function decodeBlock(
     for (let index = 0; index < band.length; index++) {
       const sample = band[index] ?? NaN;
       const value = sample * sampleConversion.scale + sampleConversion.offset;
-      band[index] = sample !== nodataSample && value >= min && value <= max ? value : NaN;
+      band[index] = sample !== nodataSample && value >= min && value <= max ? value : Number.NaN;
     }
     return [band];
   });

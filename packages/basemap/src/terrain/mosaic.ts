@@ -59,7 +59,7 @@ function accumulate(
 function normalize(sums: Float32Array, weightSums: Float32Array, coverage: Float32Array): void {
   for (let index = 0; index < sums.length; index++) {
     const isCovered = (coverage[index] ?? 0) >= MIN_COVERAGE;
-    sums[index] = isCovered ? (sums[index] ?? 0) / (weightSums[index] ?? 1) : NaN;
+    sums[index] = isCovered ? (sums[index] ?? 0) / (weightSums[index] ?? 1) : Number.NaN;
   }
 }
 

@@ -77,7 +77,7 @@ function readChunk(band: PyramidBand, chunk: Cell): Float32Array | null {
     return values;
   }
   readFileInto(chunkPath, bytes);
-  for (let index = 0; index < values.length; index++) values[index] = bytes[index] || NaN;
+  for (let index = 0; index < values.length; index++) values[index] = bytes[index] || Number.NaN;
   return values;
 }
 

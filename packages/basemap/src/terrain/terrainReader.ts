@@ -36,7 +36,7 @@ function compositeLayer(targets: readonly Float32Array[], { bands, opacities }: 
 function createResolutionBand(heightsM: Float32Array, resolutionM: number): Float32Array {
   const band = allocateValues(heightsM.length);
   for (let index = 0; index < band.length; index++) {
-    band[index] = Number.isNaN(heightsM[index]) ? NaN : resolutionM;
+    band[index] = Number.isNaN(heightsM[index]) ? Number.NaN : resolutionM;
   }
   return band;
 }

@@ -1,4 +1,5 @@
 import { availableParallelism } from "node:os";
+import type { WritePictureTask } from "../pictures/writePicture";
 import type { ImportBlockTask, OverviewChunkTask } from "../terrain/writeChunks";
 import type { MeasureTileTask, WriteTileTask } from "../tiles/renderTile";
 
@@ -13,4 +14,5 @@ export interface TaskRunner {
   writeOverviewChunk(task: OverviewChunkTask): void | Promise<void>;
   measureTile(task: MeasureTileTask): Promise<number[]>;
   writeTile(task: WriteTileTask): Promise<number>;
+  writePicture(task: WritePictureTask): Promise<void>;
 }

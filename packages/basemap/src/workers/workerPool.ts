@@ -20,6 +20,7 @@ export function createWorkerPool(): WorkerPool {
     writeOverviewChunk: (task) => pool.run(task, { name: "writeOverviewChunk" }),
     measureTile: (task) => pool.run(task, { name: "measureTile" }),
     writeTile: (task) => pool.run(task, { name: "writeTile" }),
+    writePicture: (task) => pool.run(task, { name: "writePicture" }),
     destroy: () => pool.destroy(),
   };
 }

@@ -24,16 +24,20 @@ export function buildTerrain(
 ): TerrainReader {
   const { x, y } = projectPosition(ORIGIN);
   const metersPerUnit = computeMetersPerUnit(y);
+  function sampleHeightsM({ minX, maxY, pixelSize, width, height }: MercatorGrid): Float32Array {
+    const heightsM = new Float32Array(width * height);
+    for (let row = 0; row < height; row++) {
+      const northM = (maxY - (row + 0.5) * pixelSize - y) * metersPerUnit;
+      for (let column = 0; column < width; column++) {
+        const eastM = (minX + (column + 0.5) * pixelSize - x) * metersPerUnit;
+        heightsM[row * width + column] = getHeightM({ eastM, northM });
+      }
+    }
+    return heightsM;
+  }
   return {
     readElevation: (grid) => ({
-      heightsM: fillGrid(grid, 0).map((_, index) =>
-        getHeightM({
-          eastM: (grid.minX + ((index % grid.width) + 0.5) * grid.pixelSize - x) * metersPerUnit,
-          northM:
-            (grid.maxY - (Math.floor(index / grid.width) + 0.5) * grid.pixelSize - y) *
-            metersPerUnit,
-        }),
-      ),
+      heightsM: sampleHeightsM(grid),
       sourceResolutionsM: fillGrid(grid, resolutionM),
     }),
     readGroundColors: (grid) => ({

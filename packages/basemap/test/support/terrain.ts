@@ -42,14 +42,20 @@ export function buildGrid({
   };
 }
 
+function getEastM({ minX, pixelSize }: MercatorGrid, column: number): number {
+  return (minX + (column + 0.5) * pixelSize - ORIGIN_POINT.x) * METERS_PER_UNIT;
+}
+
+function getNorthM({ maxY, pixelSize }: MercatorGrid, row: number): number {
+  return (maxY - (row + 0.5) * pixelSize - ORIGIN_POINT.y) * METERS_PER_UNIT;
+}
+
 export function sampleGrid(grid: MercatorGrid, getValue: Surface): Float32Array {
   const values = new Float32Array(grid.width * grid.height);
   for (let row = 0; row < grid.height; row++) {
-    const northM = (grid.maxY - (row + 0.5) * grid.pixelSize - ORIGIN_POINT.y) * METERS_PER_UNIT;
+    const northM = getNorthM(grid, row);
     for (let column = 0; column < grid.width; column++) {
-      const eastM =
-        (grid.minX + (column + 0.5) * grid.pixelSize - ORIGIN_POINT.x) * METERS_PER_UNIT;
-      values[row * grid.width + column] = getValue(eastM, northM);
+      values[row * grid.width + column] = getValue(getEastM(grid, column), northM);
     }
   }
   return values;
@@ -57,9 +63,13 @@ export function sampleGrid(grid: MercatorGrid, getValue: Surface): Float32Array 
 
 export function samplePhotograph(grid: MercatorGrid, getColor: Surface<Rgb>): Uint8Array {
   const pixels = new Uint8Array(3 * grid.width * grid.height);
-  for (const channel of [0, 1, 2]) {
-    const values = sampleGrid(grid, (eastM, northM) => getColor(eastM, northM)[channel]);
-    for (let index = 0; index < values.length; index++) pixels[3 * index + channel] = values[index];
+  let offset = 0;
+  for (let row = 0; row < grid.height; row++) {
+    const northM = getNorthM(grid, row);
+    for (let column = 0; column < grid.width; column++) {
+      const color = getColor(getEastM(grid, column), northM);
+      for (let channel = 0; channel < 3; channel++) pixels[offset++] = color[channel];
+    }
   }
   return pixels;
 }

@@ -45,6 +45,8 @@ export interface UsgsServer {
 }
 
 const openServers = new Set<UsgsServer>();
+/** Most tests request the same megapixel images. */
+const imageCache: { surface: Surface<unknown>; query: string; body: Buffer }[] = [];
 
 afterAll(() => Promise.all([...openServers].map((server) => server.close())));
 
@@ -52,6 +54,11 @@ function parseGrid({ searchParams }: URL): MercatorGrid {
   const [minX, , maxX, maxY] = String(searchParams.get("bbox")).split(",").map(Number);
   const [width, height] = String(searchParams.get("size")).split(",").map(Number);
   return { minX, maxY, pixelSize: (maxX - minX) / width, width, height };
+}
+
+function encodePhotograph(grid: MercatorGrid, getColor: Surface<Rgb>): Promise<Buffer> {
+  const raw = { width: grid.width, height: grid.height, channels: 3 } as const;
+  return sharp(samplePhotograph(grid, getColor), { raw }).jpeg({ quality: 90 }).toBuffer();
 }
 
 async function createBody(
@@ -63,14 +70,18 @@ async function createBody(
       JSON.stringify({ features: [{ attributes: { acquisition_date: Date.UTC(2024, 5, 3) } }] }),
     );
   }
+  const isElevation = url.pathname.includes("/3DEPElevation/");
+  const surface = isElevation ? getHeightM : getColor;
+  const cachedImage = imageCache.find(
+    (image) => image.surface === surface && image.query === url.search,
+  );
+  if (cachedImage) return cachedImage.body;
   const grid = parseGrid(url);
-  if (url.pathname.includes("/3DEPElevation/"))
-    return encodeGeoTiff({ samples: sampleGrid(grid, getHeightM), grid });
-  return sharp(samplePhotograph(grid, getColor), {
-    raw: { width: grid.width, height: grid.height, channels: 3 },
-  })
-    .jpeg({ quality: 90 })
-    .toBuffer();
+  const body = isElevation
+    ? encodeGeoTiff({ samples: sampleGrid(grid, getHeightM), grid })
+    : await encodePhotograph(grid, getColor);
+  imageCache.push({ surface, query: url.search, body });
+  return body;
 }
 
 /** Starts a loopback server that answers `exportImage` for the requested bbox from generated terrain. */

@@ -1,13 +1,9 @@
-import { writeFile } from "node:fs/promises";
-import type { TerrainReader } from "../terrain/types";
 import { decodeColor } from "./color";
 import { SUNSET } from "./lighting";
-import { renderPicture } from "./renderPicture";
 import type { View } from "./types";
 
-const FORMAT = { width: 1200, height: 2000, maxByteCount: 240_000 };
 /** The bowls south of Competition Hill, with the Chocolate Mountains behind them. */
-const VIEW: View = {
+export const FIRST_LAUNCH_VIEW: View = {
   origin: { lat: 32.975, lon: -115.125 },
   camera: { headingDeg: 10, distanceM: 1500, heightM: 160, focalRatio: 1.9, horizonRatio: 0.49 },
   // The deeper sky keeps white text legible.
@@ -22,10 +18,3 @@ const VIEW: View = {
   hasMarker: false,
   seed: "first-launch",
 };
-
-export async function renderFirstLaunchPicture(
-  terrain: TerrainReader,
-  outputPath: string,
-): Promise<void> {
-  await writeFile(outputPath, await renderPicture(terrain, VIEW, FORMAT));
-}
