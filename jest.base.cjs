@@ -7,6 +7,7 @@ const baseProject = {
 };
 
 module.exports = {
+  maxWorkers: "100%",
   projects: [
     {
       ...baseProject,

@@ -36,6 +36,7 @@ const platformProjects = ["ios", "android"].map((platform) => ({
 }));
 
 module.exports = {
+  maxWorkers: "100%",
   projects: [servicesProject, ...platformProjects],
   // The first render in a cold run transforms the whole route tree.
   testTimeout: 180_000,

@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGES = ["@?react-native", "@?expo", "supercluster", "kdbush"];
 
 module.exports = {
+  maxWorkers: "100%",
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,

@@ -30,7 +30,10 @@ function trackRequests(page) {
     let endedCount;
     do {
       await page.evaluate(
-        () => new Promise((resolve) => globalThis.requestIdleCallback(() => resolve())),
+        () =>
+          new Promise((resolve) =>
+            globalThis.requestIdleCallback(() => resolve(), { timeout: 3000 }),
+          ),
       );
       endedCount = counts.ended;
       await page.waitForTimeout(SETTLE_DELAY_MS);

@@ -50,7 +50,7 @@ export function AppRoot({ dependenciesPromise, children }: AppRootProps): ReactN
             <FirstLaunchGate>{children}</FirstLaunchGate>
           </AppProvider>
         ) : (
-          <StartupError error={startup.reason} />
+          <StartupError error={startup.reason as unknown} />
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

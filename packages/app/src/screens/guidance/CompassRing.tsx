@@ -29,12 +29,11 @@ export const CompassRing = memo(function CompassRing({ size }: { size: number })
       {CARDINAL_POINTS.map((point, index) => (
         <SvgText
           key={point}
-          y={-75}
           textAnchor="middle"
           fontFamily={FONT_FAMILIES.bold}
           fontSize={15}
           fill={point === "N" ? colors.danger : colors.mutedText}
-          transform={`rotate(${index * 90})`}
+          transform={`rotate(${index * 90}) translate(0 -75)`}
         >
           {point}
         </SvgText>

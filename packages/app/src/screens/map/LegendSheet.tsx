@@ -54,8 +54,7 @@ const LEGEND_ENTRIES = [
     symbol: (
       <TerrainSwatch>
         <Rect
-          x={1.5}
-          y={1.5}
+          transform="translate(1.5 1.5)"
           width={29}
           height={29}
           rx={5}
