@@ -6,17 +6,21 @@ import path from "node:path";
 const packageDirectory = path.join(import.meta.dirname, "..");
 const outputDirectory = path.join(packageDirectory, "dist");
 
-await rm(outputDirectory, { recursive: true, force: true });
-await build({
+const commonOptions = {
   absWorkingDir: packageDirectory,
-  entryPoints: { cli: "src/cli.ts", tasks: "src/workers/tasks.ts" },
   outdir: outputDirectory,
   bundle: true,
-  // Inlines the numeric constants of the pixel loops.
-  minifySyntax: true,
   platform: "node",
   format: "esm",
   target: "node20",
   // These load native code or their own files, or call require(), which an ES module lacks.
   external: ["cli-progress", "commander", "piscina", "sharp"],
-});
+};
+
+await rm(outputDirectory, { recursive: true, force: true });
+await Promise.all([
+  // Splitting defers each dynamic import, so the workers start before the rest is parsed.
+  build({ ...commonOptions, entryPoints: ["src/cli.ts"], splitting: true }),
+  // The pixel loops run faster in one module, with their constants inlined.
+  build({ ...commonOptions, entryPoints: ["src/workers/tasks.ts"], minifySyntax: true }),
+]);
