@@ -13,9 +13,6 @@ import {
 import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 
-// expo-router installs Reanimated's mock, whose shared values lack the listeners that a swipeable row needs.
-jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
-
 async function openFollowScreen(segments?) {
   return renderApp(await createFollowingPhone(segments), { initialUrl: "/follow" });
 }

@@ -14,8 +14,6 @@ import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-// expo-router installs Reanimated's mock, whose shared values lack the listeners that a swipeable row needs.
-jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
 const FIXES = buildDuneRide(500);
 
@@ -108,6 +106,17 @@ describe("start", () => {
     expect(screen.getByRole("button", { name: "Pause" })).toBeVisible();
   });
 
+  test("a double tap does not pause the ride", async () => {
+    const phone = await createTestPhone();
+    phone.devices.permissions.state.backgroundLocation = "granted";
+    const app = await openRecordTab(phone);
+
+    await app.pressButton("Start Recording");
+    await app.pressButton("Pause");
+
+    expect(getRecording(phone).status).toBe("recording");
+  });
+
   test("links to Settings when notifications are refused", async () => {
     const phone = await createTestPhone();
     phone.devices.permissions.answers.notifications = "denied";
@@ -132,6 +141,18 @@ describe("start", () => {
 });
 
 describe("during a ride", () => {
+  test("Pause lasts until Resume", async () => {
+    const phone = await createRecordingPhone(FIXES);
+    const app = await openRecordTab(phone);
+
+    await app.pressButton("Pause");
+    await app.deliverFix();
+    expect(getRecording(phone).status).toBe("paused");
+    await app.pressButton("Resume");
+
+    expect(getRecording(phone).status).toBe("recording");
+  });
+
   test("the banner on another tab shows the ride and leads back to it", async () => {
     const app = await renderApp(await createRecordingPhone(FIXES));
 

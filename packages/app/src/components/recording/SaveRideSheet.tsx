@@ -6,12 +6,11 @@ import { useServices } from "../../hooks/useServices";
 import { formatDate } from "../../i18n/dates";
 import { navigateFromRoot } from "../../navigation/navigate";
 import { saveRecording } from "../../services/recording/finishRecording";
-import { pauseRecording } from "../../services/recording/recordingService";
+import { pauseRecording, resumeRecording } from "../../services/recording/recordingService";
 import { showToast } from "../../services/toasts";
 import { TrackNameField, useTrackNameForm } from "../tracks/TrackNameField";
 import { Button, ButtonRow, Sheet } from "../ui";
 import { DiscardRideDialog } from "./DiscardRideDialog";
-import { ResumeButton } from "./ResumeButton";
 import { RideSummary } from "./RideSummary";
 import { WriteErrorNotice } from "./WriteErrorNotice";
 
@@ -38,7 +37,12 @@ export function SaveRideSheet({ isOpen }: { isOpen: boolean }): ReactNode {
       <WriteErrorNotice />
       <Button icon="check" label={t("common.save")} onPress={() => void submitForm()} />
       <ButtonRow>
-        <ResumeButton variant="secondary" />
+        <Button
+          variant="secondary"
+          icon="play"
+          label={t("recording.resume")}
+          onPress={() => void resumeRecording(services)}
+        />
         <Button
           variant="secondaryDanger"
           icon="trash-can-outline"

@@ -2,15 +2,16 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { openGuidance } from "../../components/guidance/openGuidance";
-import { ResumeButton } from "../../components/recording/ResumeButton";
 import { Button, ButtonRow } from "../../components/ui";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useServices } from "../../hooks/useServices";
 import {
   pauseRecording,
+  resumeRecording,
   startRecording,
   stopRecording,
 } from "../../services/recording/recordingService";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 export function BackToStartButton(): ReactNode {
   const { t } = useTranslation();
@@ -42,25 +43,31 @@ export function RideControls(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const status = useAppStore("recording", (recording) => recording.status);
+  // Pause replaces Start and Resume under the finger, so a double tap would pause the ride.
+  const handlePress = useDoubleTapGuard();
   if (status === "idle") {
     return (
       <Button
         icon="record-circle"
         label={t("recording.start")}
-        onPress={() => void startRecording(services)}
+        onPress={() => handlePress(() => startRecording(services))}
       />
     );
   }
   return (
     <ButtonRow>
       {status === "paused" ? (
-        <ResumeButton />
+        <Button
+          icon="play"
+          label={t("recording.resume")}
+          onPress={() => handlePress(() => resumeRecording(services))}
+        />
       ) : (
         <Button
           variant="secondary"
           icon="pause"
           label={t("recording.pause")}
-          onPress={() => void pauseRecording(services)}
+          onPress={() => handlePress(() => pauseRecording(services))}
         />
       )}
       <Button
