@@ -11,7 +11,6 @@ const commonOptions = {
   outdir: outputDirectory,
   bundle: true,
   platform: "node",
-  format: "esm",
   target: "node20",
   // These load native code or their own files, or call require(), which an ES module lacks.
   external: ["cli-progress", "commander", "piscina", "sharp"],
@@ -20,7 +19,13 @@ const commonOptions = {
 await rm(outputDirectory, { recursive: true, force: true });
 await Promise.all([
   // Splitting defers each dynamic import, so the workers start before the rest is parsed.
-  build({ ...commonOptions, entryPoints: ["src/cli.ts"], splitting: true }),
-  // The pixel loops run faster in one module, with their constants inlined.
-  build({ ...commonOptions, entryPoints: ["src/workers/tasks.ts"], minifySyntax: true }),
+  build({ ...commonOptions, entryPoints: ["src/cli.ts"], format: "esm", splitting: true }),
+  // sharp loads faster through require(), and minifySyntax inlines the pixel loops' constants.
+  build({
+    ...commonOptions,
+    entryPoints: ["src/workers/tasks.ts"],
+    format: "cjs",
+    outExtension: { ".js": ".cjs" },
+    minifySyntax: true,
+  }),
 ]);

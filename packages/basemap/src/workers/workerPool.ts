@@ -9,7 +9,9 @@ export interface WorkerPool extends TaskRunner {
 export function createWorkerPool(): WorkerPool {
   const pool = new Piscina({
     // The build script writes the bundle of tasks.ts beside the bundle of the command.
-    filename: path.join(import.meta.dirname, "tasks.js"),
+    filename: path.join(import.meta.dirname, "tasks.cjs"),
+    // A worker that does not find its default task parses the bundle again, as an ES module.
+    name: "writeTile",
     minThreads: WORKER_COUNT,
     maxThreads: WORKER_COUNT,
     // geotiff.js imports web-worker, which throws in a thread that has no workerData.
