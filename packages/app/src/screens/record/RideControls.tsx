@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { openGuidance } from "../../components/guidance/openGuidance";
 import { Button, ButtonRow } from "../../components/ui";
 import { useAppStore } from "../../hooks/useAppStore";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useServices } from "../../hooks/useServices";
 import {
   pauseRecording,
@@ -11,7 +12,6 @@ import {
   startRecording,
   stopRecording,
 } from "../../services/recording/recordingService";
-import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 export function BackToStartButton(): ReactNode {
   const { t } = useTranslation();

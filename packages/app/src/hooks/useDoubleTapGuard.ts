@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { useServices } from "../../hooks/useServices";
+import { useServices } from "./useServices";
 
 const DOUBLE_TAP_INTERVAL_MS = 1000;
 
