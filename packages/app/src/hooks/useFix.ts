@@ -1,6 +1,6 @@
 import { computeOffset, type LatLon, type Offset } from "@slipface/shared/geo";
 import { isFixStale, type LocationFix } from "@slipface/shared/location";
-import { useAppStore, useAppStoreWhileFocused } from "./useAppStore";
+import { useAppStoreWhileFocused } from "./useAppStore";
 
 export interface CurrentFix {
   fix: LocationFix | null;
@@ -16,10 +16,6 @@ export function useFix(): CurrentFix {
     fix && isFixStale(fix, nowMs) ? nowMs - fix.t : null,
   );
   return { fix, staleAgeMs, isStale: staleAgeMs !== null };
-}
-
-export function useHasFix(): boolean {
-  return useAppStore("location", (location) => location.fix !== null);
 }
 
 /** Returns the live distance and bearing from the rider to `position`; `offset` is null without a fix. */

@@ -12,6 +12,11 @@ const TIME_FORMAT = new Intl.DateTimeFormat("en-US", {
   hour: "numeric",
   minute: "2-digit",
 });
+const MONTH_FORMAT = new Intl.DateTimeFormat("en-US", {
+  timeZone: AREA_TIME_ZONE,
+  month: "long",
+  year: "numeric",
+});
 
 /** Formats epoch milliseconds or an ISO string as "Jan 9, 2027". */
 export function formatDate(time: number | string): string {
@@ -26,4 +31,9 @@ export function formatTime(time: number | string): string {
 
 export function formatDateTime(time: number | string): string {
   return `${formatDate(time)} · ${formatTime(time)}`;
+}
+
+/** Formats an ISO string as "January 2027". */
+export function formatMonth(time: string): string {
+  return MONTH_FORMAT.format(new Date(time));
 }

@@ -38,9 +38,14 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Returns the factor by which the system text size `fontScale` enlarges `variant`. */
+export function getTextScale(variant: TextVariant, fontScale: number): number {
+  return Math.min(Math.max(1, fontScale), TEXT_VARIANTS[variant].maxFontScale);
+}
+
 /** Returns the style of `variant` with the system text size `fontScale` already applied. */
 export function getTextStyle(variant: TextVariant, fontScale: number): TextStyle {
-  const { style, fontSize, lineHeight, maxFontScale } = TEXT_VARIANTS[variant];
-  const scale = Math.min(Math.max(1, fontScale), maxFontScale);
+  const { style, fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const scale = getTextScale(variant, fontScale);
   return { ...style, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }

@@ -11,7 +11,7 @@ import {
 } from "./poses";
 import { clampNumber, computeMetersPerPoint, type CameraPose, type Viewport } from "./projection";
 
-export const CAMERA_ANIMATION_MS = 300;
+const CAMERA_ANIMATION_MS = 300;
 /** Following pauses this long after a gesture or a move, which gives the app time to change mode. */
 export const GESTURE_TIMEOUT_MS = 1500;
 /** Following that starts below MIN_FOLLOW_START_ZOOM zooms in to FOLLOW_ZOOM. */

@@ -35,7 +35,7 @@ export interface CameraLimits {
 }
 
 /** Returns the screen point at the middle of the part of the view that no control covers. */
-export function computeFocusPoint({ width, height, padding }: Viewport): Point {
+function computeFocusPoint({ width, height, padding }: Viewport): Point {
   return {
     x: (width + padding.left - padding.right) / 2,
     y: (height + padding.top - padding.bottom) / 2,

@@ -7,7 +7,7 @@ import type { MapLine } from "../types";
 import { convertToLatLng } from "./coordinates";
 
 /** A line is drawn in chunks, so that a new fix sends the native view only the last one. */
-export const CHUNK_SEGMENT_COUNT = 500;
+const CHUNK_SEGMENT_COUNT = 500;
 
 /** Google measures dashes in pixels, and MapKit in points. */
 function convertDashLength(length: number): number {

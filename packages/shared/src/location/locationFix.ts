@@ -3,7 +3,7 @@ import type { LatLon } from "../geo";
 /** The worst horizontal accuracy that is trusted for recording, marking camp and closure edges. */
 export const MAX_FIX_ACCURACY_M = 30;
 export const STALE_FIX_AGE_MS = 30_000;
-export const MAX_MARKING_FIX_AGE_MS = 10_000;
+const MAX_MARKING_FIX_AGE_MS = 10_000;
 
 export interface LocationFix extends LatLon {
   /** Epoch milliseconds. */

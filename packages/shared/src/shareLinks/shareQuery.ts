@@ -1,6 +1,6 @@
 import type { LatLon } from "../geo";
 
-export const MAX_SHARED_NAME_LENGTH = 100;
+const MAX_SHARED_NAME_LENGTH = 100;
 
 const COORDINATE_LIMITS_DEG = { lat: 90, lon: 180 };
 const DECIMAL_NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;

@@ -16,7 +16,7 @@ export interface Quantity {
 }
 
 /** Rounds to an integer with thousands separators. Intl.NumberFormat is slow on Hermes. */
-export function formatInteger(value: number): string {
+function formatInteger(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ",");
 }
 

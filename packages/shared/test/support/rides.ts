@@ -2,7 +2,7 @@
 import { offsetPosition, type LatLon } from "../../src/geo";
 import type { LocationFix } from "../../src/location";
 
-export const RIDE_ORIGIN: LatLon = { lat: 32.96, lon: -115.13 };
+const RIDE_ORIGIN: LatLon = { lat: 32.96, lon: -115.13 };
 export const RIDE_START_MS = Date.parse("2027-01-09T16:00:00Z");
 
 export interface RideOptions {

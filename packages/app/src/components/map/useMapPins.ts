@@ -10,7 +10,7 @@ import { buildCampPin, buildPlacePins, buildWaypointPin, LABEL_PRIORITY } from "
 const EMPHASIS = { canCluster: false, labelPriority: LABEL_PRIORITY.destination };
 
 /** Takes the pin with id `pinId` out of any cluster and gives its label precedence. */
-export function emphasizePin(pins: readonly MapPin[], pinId: string): MapPin[] {
+function emphasizePin(pins: readonly MapPin[], pinId: string): MapPin[] {
   return pins.map((pin) => (pin.id === pinId ? { ...pin, ...EMPHASIS } : pin));
 }
 

@@ -4,7 +4,7 @@ import { getNetworkStateAsync } from "expo-network";
 import { Platform } from "react-native";
 import { createStore, type StoreApi } from "zustand";
 
-export const GOOGLE_MAP_LOADED_KEY = "map.hasGoogleMapLoaded";
+const GOOGLE_MAP_LOADED_KEY = "map.hasGoogleMapLoaded";
 
 export interface RendererSelection {
   /** Null until `selectRenderer` has read the network state and the stored flag. */

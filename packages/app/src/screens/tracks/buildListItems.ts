@@ -1,11 +1,5 @@
-import { AREA_TIME_ZONE } from "@slipface/catalog";
+import { formatMonth } from "../../i18n/dates";
 import type { ListedTrack } from "../../stores/trackStore";
-
-const MONTH_FORMAT = new Intl.DateTimeFormat("en-US", {
-  timeZone: AREA_TIME_ZONE,
-  month: "long",
-  year: "numeric",
-});
 
 export interface MonthItem {
   type: "month";
@@ -22,7 +16,7 @@ export function buildListItems(tracks: readonly ListedTrack[]): TrackListItem[] 
   const items: TrackListItem[] = [];
   let header: MonthItem | undefined;
   for (const track of tracks) {
-    const month = track.startedAt === null ? null : MONTH_FORMAT.format(new Date(track.startedAt));
+    const month = track.startedAt === null ? null : formatMonth(track.startedAt);
     if (header?.month !== month) {
       header = { type: "month", month, trackCount: 0, distanceM: 0 };
       items.push(header);

@@ -1,9 +1,10 @@
-import type { LocationFix } from "@slipface/shared/location";
 import type { AppDatabase } from "../../db/database";
 import type { RiderAlert } from "../devices";
-import type { Services } from "../types";
 
-/** One feature's result for a batch of fixes, applied by `processFixes` in the order of these fields. */
+/**
+ * One feature's result for a batch of fixes. Its `prepare…Update` function builds it without side
+ * effects, and `processFixes` applies it in the order of these fields.
+ */
 export interface FixUpdate {
   /** Runs inside the batch's one transaction. */
   writeChanges: (transaction: AppDatabase) => void;
@@ -13,6 +14,3 @@ export interface FixUpdate {
   /** Other device calls. They are awaited, and a rejection affects no other feature. */
   runEffects?: () => Promise<unknown>;
 }
-
-/** Runs a feature's reducer over `fixes` without side effects. Null means that nothing changed. */
-export type FixStage = (services: Services, fixes: readonly LocationFix[]) => FixUpdate | null;
