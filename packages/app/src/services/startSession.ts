@@ -1,6 +1,7 @@
 import { SECOND_MS } from "@slipface/shared/units";
 import type { Unsubscribe } from "./devices";
 import { startExternalActions } from "./externalActions/handleExternalAction";
+import { startWakeLockSync } from "./guidance/startWakeLockSync";
 import { startCompassSync } from "./location/compassService";
 import { refreshLocationAccess, refreshLocationAccessIfSilent } from "./location/locationAccess";
 import type { Services } from "./types";
@@ -41,6 +42,7 @@ export function startSession(services: Services): Unsubscribe {
     startClockTicks(services),
     startCompassSync(services),
     startExternalActions(services),
+    startWakeLockSync(services),
     startWeatherRefresh(services),
   ];
   return () => {

@@ -11,7 +11,6 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useHasArrived } from "../../hooks/useDestination";
 import { useServices } from "../../hooks/useServices";
-import { useWakeLock } from "../../hooks/useWakeLock";
 import { navigateFromRoot } from "../../navigation/navigate";
 import { useTheme } from "../../providers/ThemeProvider";
 import { clearPendingRoute } from "../../services/routeRequests";
@@ -29,7 +28,6 @@ function usePendingRoute(): void {
 export function RootLayout(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  useWakeLock(useAppStore("guidance", ({ target }) => target !== null));
   useAnnouncement(useHasArrived() ? t("guidance.arrived") : null);
   usePendingRoute();
 
