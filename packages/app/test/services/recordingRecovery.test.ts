@@ -19,7 +19,7 @@ import {
 import { getTracks } from "./tracksSupport";
 
 describe("after a kill", () => {
-  test("a ride continues unasked in a headless start", async () => {
+  test("a ride continues automatically in a headless start", async () => {
     const phone = await createRecordingPhone(FIXES.slice(0, 100));
 
     await phone.restartProcess({ isActive: false });
@@ -51,7 +51,7 @@ describe("after a 25-minute outage", () => {
     return phone;
   }
 
-  test("the ride continues unasked", async () => {
+  test("the ride continues automatically", async () => {
     expect(listStoredTimes(await createContinuedPhone())).toHaveLength(200);
   });
 
@@ -62,7 +62,7 @@ describe("after a 25-minute outage", () => {
   });
 });
 
-describe("after a flat battery", () => {
+describe("after an outage of over 30 minutes", () => {
   async function createRecoveredPhone() {
     const phone = await createRecordingPhone(FIXES);
     phone.devices.clock.advanceTime(9 * HOUR_MS);

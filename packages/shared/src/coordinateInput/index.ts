@@ -1,2 +1,1 @@
 export * from "./parseCoordinateInput";
-export type { CoordinateError } from "./types";

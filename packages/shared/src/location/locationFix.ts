@@ -20,7 +20,7 @@ export function isFixStale(fix: LocationFix, nowMs: number): boolean {
   return nowMs - fix.t > STALE_FIX_AGE_MS;
 }
 
-/** Tests whether `fix` is recent and accurate enough to store as the rider's position unasked. */
+/** Tests whether `fix` is recent and accurate enough to store as the rider's position without confirmation. */
 export function isFixMarkable(fix: LocationFix, nowMs: number): boolean {
   return nowMs - fix.t < MAX_MARKING_FIX_AGE_MS && fix.accuracyM <= MAX_FIX_ACCURACY_M;
 }

@@ -15,7 +15,7 @@ export function FollowBar(): ReactNode {
   const { formatDistance } = useFormatter();
   const { isStale } = useFix();
   const readout = useFollowReadout();
-  // This subscription outlasts focus, so the finish is announced on every screen above the Map tab.
+  // This subscription stays active without focus, so the finish is announced on every screen above the Map tab.
   const finishedText = useAppStore("following", ({ session }) =>
     session && session.progress.state.finishedAtMs !== null
       ? t(`following.finished.${session.progress.direction}`)

@@ -13,7 +13,7 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
-/** A sheet that never loses typed text unasked. */
+/** A sheet that requires confirmation before it discards typed text. */
 export function FormSheet({
   title,
   isDirty,

@@ -9,10 +9,9 @@ import { Text } from "./Text";
 interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
   label: string;
   error?: string;
-  hint?: string;
 }
 
-export function TextField({ label, error, hint, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
   const { colors, fontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getTextStyle("body", fontScale);
@@ -46,11 +45,6 @@ export function TextField({ label, error, hint, ...inputProps }: TextFieldProps)
       {error !== undefined && (
         <Text role="alert" variant="captionStrong" color="danger">
           {error}
-        </Text>
-      )}
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="mutedText">
-          {hint}
         </Text>
       )}
     </View>

@@ -30,12 +30,12 @@ async function applyMode({ devices, stores, t }: Services, mode: LocationMode): 
 
 /**
  * Starts or stops the location task and the position subscription to match what is running.
- * Returns false if the required mode could not start; the position subscription then stands in.
+ * Returns false if the required mode could not start; the position subscription is then the fallback.
  */
 export async function syncLocationMode(services: Services): Promise<boolean> {
   if (!isTaskNeeded(services)) return applyMode(services, selectIdleMode(services));
 
-  // The task outlasts "disabled", so that fixes resume unattended when location is switched back on.
+  // The task stays registered while `access` is "disabled", so that fixes resume when location is enabled.
   const { access } = services.stores.location.getState();
   const isPermitted = access !== "denied" && access !== "undetermined";
   if (isPermitted && (await applyMode(services, "background"))) return true;

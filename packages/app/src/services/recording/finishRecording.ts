@@ -61,7 +61,7 @@ export function saveRecording(services: Services, name: string): Promise<boolean
   });
 }
 
-/** Also ends Back To Start, which outlasts Save because the track keeps the draft's id. */
+/** Also ends Back To Start, which continues after Save because the track keeps the draft's id. */
 export async function discardRecording(services: Services): Promise<void> {
   const { trackDraftId } = services.stores.recording.getState();
   if (trackDraftId === null) return;

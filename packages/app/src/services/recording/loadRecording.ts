@@ -6,7 +6,7 @@ import type { Services } from "../types";
 import { isRideInProgress } from "./isRideInProgress";
 import { commitRideDraft } from "./rideDraft";
 
-/** After a longer outage the ride may be over, and continuing unasked could record the drive home. */
+/** After a longer outage the ride may be over, and resuming automatically could record the drive home. */
 const MAX_UNATTENDED_OUTAGE_MS = 30 * MINUTE_MS;
 
 /** Restores the ride that the previous process left, if any. */

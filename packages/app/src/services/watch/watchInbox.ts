@@ -43,7 +43,7 @@ export async function processInbox(services: Services, files: readonly InboxFile
   }
 }
 
-/** Hides the banner for good. The files stay in the inbox. */
+/** Hides the banner permanently. The files stay in the inbox. */
 export function dismissUnreadableMessages(services: Services): void {
   const { watch } = services.stores;
   const messageIds = watch.getState().unreadableMessages.map(({ id }) => id);

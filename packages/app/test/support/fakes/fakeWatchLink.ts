@@ -5,7 +5,7 @@ export function buildTransferName(message: { id: string }): string {
   return `${message.id}_${randomUUID()}.json`;
 }
 
-/** Pass it in `deviceOverrides`, so that its inbox outlasts a restart. */
+/** Pass it in `deviceOverrides`, so that its inbox persists across a restart. */
 export function createFakeWatchLink() {
   let resolveContextPromise: (() => void) | undefined;
   const link = {
