@@ -9,7 +9,7 @@ import {
   rideAlongTrack,
   saveTrack,
   TRACK_ID,
-} from "../services/followingFixtures";
+} from "../support/following";
 import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 

@@ -8,8 +8,8 @@ import {
   createRecordingPhone,
   getRecording,
   listStoredTimes,
-} from "../services/recordingSupport";
-import { getTracks } from "../services/tracksSupport";
+} from "../support/recording";
+import { getTracks } from "../support/tracks";
 import { getMapProps, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 

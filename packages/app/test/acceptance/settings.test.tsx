@@ -6,7 +6,7 @@ import { startGuidance } from "../../src/services/guidance/guidanceService";
 import { startRecording } from "../../src/services/recording/recordingService";
 import { updateSettings } from "../../src/services/settings/settingsService";
 import { dropWaypoint } from "../../src/services/waypoints/dropWaypoint";
-import { buildTrack, saveTracks } from "../services/tracksSupport";
+import { buildTrack, saveTracks } from "../support/tracks";
 import { OPEN_DUNES } from "../support/positions";
 import { renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";

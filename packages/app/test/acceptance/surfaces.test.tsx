@@ -2,12 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { redirectSystemPath } from "../../app/+native-intent";
 import { createWidgetPublisher } from "../../src/device/surfaces/widgetPublisher";
 import { campWidget } from "../../src/widgets/homeWidgets";
-import {
-  buildRequest,
-  CAMP_POSITION,
-  createPhoneWithCamp,
-  getCamp,
-} from "../services/surfacesSupport";
+import { buildRequest, CAMP_POSITION, createPhoneWithCamp, getCamp } from "../support/surfaces";
 import { OPEN_DUNES } from "../support/positions";
 import { renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";

@@ -3,7 +3,7 @@ import "@shopify/flash-list/jestSetup";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { resolveTrackFileRoute } from "../../src/navigation/trackFileRoute";
-import { buildTrack, getTracks, ROUTE_GPX, saveTracks } from "../services/tracksSupport";
+import { buildTrack, getTracks, ROUTE_GPX, saveTracks } from "../support/tracks";
 import { buildReadableFile } from "../support/fakes/fakeFileDevice";
 import { INSIDE_WILDERNESS } from "../support/positions";
 import { getMapProps, renderApp } from "../support/renderApp";

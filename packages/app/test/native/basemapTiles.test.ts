@@ -3,8 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { findTilesDirectory } from "../../config/findTilesDirectory";
 import withBasemapTiles from "../../plugins/withBasemapTiles";
-
-const PROJECT_ROOT = path.resolve(__dirname, "../..");
+import { PROJECT_ROOT } from "./projectFiles";
 
 function listFiles(directory: string): string[] {
   return readdirSync(directory, { recursive: true, encoding: "utf8" }).sort();

@@ -1,21 +1,14 @@
 import plist from "@expo/plist";
-import { AndroidConfig } from "expo/config-plugins";
-import { readFileSync } from "node:fs";
-import path from "node:path";
-
-const PROJECT_ROOT = path.resolve(__dirname, "../..");
+import { readAndroidManifest, readProjectFile } from "./projectFiles";
 
 function readPlist(fileName) {
-  return plist.parse(readFileSync(path.join(PROJECT_ROOT, "ios/Slipface", fileName), "utf8"));
-}
-
-async function readManifest() {
-  const manifestPath = await AndroidConfig.Paths.getAndroidManifestAsync(PROJECT_ROOT);
-  return (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest;
+  return plist.parse(readProjectFile("ios/Slipface", fileName));
 }
 
 test("Android requests exactly the permissions that the app uses", async () => {
-  const permissions = (await readManifest())["uses-permission"]
+  const { manifest } = await readAndroidManifest();
+
+  const permissions = manifest["uses-permission"]
     .filter(({ $ }) => $["tools:node"] !== "remove")
     .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
 
@@ -34,7 +27,9 @@ test("Android requests exactly the permissions that the app uses", async () => {
 });
 
 test("Android cloud backup is off", async () => {
-  expect((await readManifest()).application[0].$["android:allowBackup"]).toBe("false");
+  const { manifest } = await readAndroidManifest();
+
+  expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
 });
 
 test("location is the only iOS background mode", () => {

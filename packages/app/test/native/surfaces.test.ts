@@ -3,14 +3,10 @@ import { execFileSync } from "node:child_process";
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { externalActionSchema } from "../../src/services/externalActions/externalAction";
+import { PROJECT_ROOT, readProjectFile } from "./projectFiles";
 
-const PROJECT_ROOT = path.resolve(__dirname, "../..");
 const BUTTON_ACTION_NAMES = externalActionSchema.options[0].shape.name.options;
 const WIDGET_NAMES = ["CampWidget", "ActionsWidget", "WeatherWidget"];
-
-function readProjectFile(relativePath) {
-  return readFileSync(path.join(PROJECT_ROOT, relativePath), "utf8");
-}
 
 function listMatches(text, pattern) {
   return [...text.matchAll(pattern)].map(([, group]) => group);

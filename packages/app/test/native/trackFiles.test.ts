@@ -1,12 +1,8 @@
 import { AndroidConfig } from "expo/config-plugins";
-import { readFileSync } from "node:fs";
-import path from "node:path";
-
-const PROJECT_ROOT = path.resolve(__dirname, "../..");
+import { readAndroidManifest, readProjectFile } from "./projectFiles";
 
 function readCompactInfoPlist() {
-  const infoPlist = readFileSync(path.join(PROJECT_ROOT, "ios/Slipface/Info.plist"), "utf8");
-  return infoPlist.replace(/>\s+</g, "><");
+  return readProjectFile("ios/Slipface/Info.plist").replace(/>\s+</g, "><");
 }
 
 test.each(["com.topografix.gpx", "com.google.earth.kml"])(
@@ -30,9 +26,7 @@ test.each([
   "application/vnd.google-earth.kml+xml",
   "application/octet-stream",
 ])("Android opens content of type %s", async (mimeType) => {
-  const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
-    await AndroidConfig.Paths.getAndroidManifestAsync(PROJECT_ROOT),
-  );
+  const manifest = await readAndroidManifest();
 
   const intentFilters = AndroidConfig.Manifest.getMainActivityOrThrow(manifest)["intent-filter"];
 

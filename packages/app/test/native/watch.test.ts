@@ -3,16 +3,12 @@ import { PLACES } from "@slipface/catalog";
 import { watchCatalogSchema } from "@slipface/shared/watch";
 import { IOSConfig } from "expo/config-plugins";
 import { execFileSync } from "node:child_process";
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync } from "node:fs";
 import path from "node:path";
+import { PROJECT_ROOT, readProjectFile } from "./projectFiles";
 
-const PROJECT_ROOT = path.resolve(__dirname, "../..");
 const { targets } = XcodeProject.open(IOSConfig.Paths.getPBXProjectPath(PROJECT_ROOT)).rootObject
   .props;
-
-function readProjectFile(...segments) {
-  return readFileSync(path.join(PROJECT_ROOT, ...segments), "utf8");
-}
 
 function findTarget(name) {
   return targets.find((target) => target.props.name === name);

@@ -7,9 +7,9 @@ import { matchVoiceDestinations } from "../../src/services/externalActions/voice
 import { pauseRecording, stopRecording } from "../../src/services/recording/recordingService";
 import { startSession } from "../../src/services/startSession";
 import { OPEN_DUNES } from "../support/positions";
-import { createTestPhone } from "../support/testPhone";
-import { createRecordingPhone, getRecording } from "./recordingSupport";
-import { buildRequest, CAMP_POSITION, createPhoneWithCamp, getCamp } from "./surfacesSupport";
+import { createTestPhone, getToastMessage } from "../support/testPhone";
+import { createRecordingPhone, getRecording } from "../support/recording";
+import { buildRequest, CAMP_POSITION, createPhoneWithCamp, getCamp } from "../support/surfaces";
 
 function sendRequest(phone, name, overrides?) {
   return handleExternalAction(phone.services, buildRequest(phone, name, overrides));
@@ -34,7 +34,7 @@ describe("mark-camp", () => {
     await sendRequest(phone, "mark-camp");
 
     expect(getCamp(phone)).toMatchObject(OPEN_DUNES);
-    expect(getSession(phone).pendingToast.message).toBe("Camp replaced");
+    expect(getToastMessage(phone)).toBe("Camp replaced");
   });
 
   test("offers Undo", async () => {
@@ -76,7 +76,7 @@ describe("record-ride", () => {
     await sendRequest(phone, "record-ride");
 
     expect(getRecording(phone)).toMatchObject({ status: "recording", trackDraftId });
-    expect(getSession(phone).pendingToast.message).toBe("Already recording");
+    expect(getToastMessage(phone)).toBe("Already recording");
   });
 
   test("resumes a paused ride", async () => {
@@ -208,7 +208,7 @@ describe("guards", () => {
     await sendRequest(phone, "mark-camp", { createdAtMs: phone.devices.clock.getNowMs() - 61_000 });
 
     expect(getCamp(phone)).toMatchObject(CAMP_POSITION);
-    expect(getSession(phone).pendingToast.message).toMatch(/timed out/);
+    expect(getToastMessage(phone)).toMatch(/timed out/);
   });
 
   test("ignores an unknown action", async () => {

@@ -5,7 +5,7 @@ import { discardRecording, saveRecording } from "../../src/services/recording/fi
 import { startRecording, stopRecording } from "../../src/services/recording/recordingService";
 import { updateSettings } from "../../src/services/settings/settingsService";
 import { deleteTrack } from "../../src/services/tracks/trackService";
-import { createTestPhone } from "../support/testPhone";
+import { createTestPhone, getToastMessage } from "../support/testPhone";
 import {
   createFollowingPhone,
   followTrack,
@@ -14,14 +14,10 @@ import {
   rideAlongTrack,
   saveTrack,
   TRACK_ID,
-} from "./followingFixtures";
+} from "../support/following";
 
 function getReadout(phone) {
   return selectFollowReadout(phone.services);
-}
-
-function getToastMessage(phone) {
-  return phone.services.stores.session.getState().pendingToast?.message;
 }
 
 describe("starting", () => {

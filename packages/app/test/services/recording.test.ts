@@ -17,8 +17,8 @@ import {
   FIXES,
   getRecording,
   listStoredTimes,
-} from "./recordingSupport";
-import { getTracks } from "./tracksSupport";
+} from "../support/recording";
+import { getTracks } from "../support/tracks";
 
 describe("start", () => {
   test.each([

@@ -15,8 +15,8 @@ import {
   FIXES,
   getRecording,
   listStoredTimes,
-} from "./recordingSupport";
-import { getTracks } from "./tracksSupport";
+} from "../support/recording";
+import { getTracks } from "../support/tracks";
 
 describe("after a kill", () => {
   test("a ride continues automatically in a headless start", async () => {

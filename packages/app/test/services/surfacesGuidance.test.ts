@@ -5,14 +5,14 @@ import { startGuidance, stopGuidance } from "../../src/services/guidance/guidanc
 import { startSession } from "../../src/services/startSession";
 import { OPEN_DUNES } from "../support/positions";
 import { createTestPhone } from "../support/testPhone";
-import { createRecordingPhone, FIX_TIMES, FIXES, listStoredTimes } from "./recordingSupport";
+import { createRecordingPhone, FIX_TIMES, FIXES, listStoredTimes } from "../support/recording";
 import {
   CAMP_POSITION,
   createGuidingPhone,
   createPhoneWithCamp,
   getSurface,
   guideToCamp,
-} from "./surfacesSupport";
+} from "../support/surfaces";
 
 const HALFWAY_POSITION = offsetPosition(OPEN_DUNES, 0, 1000);
 

@@ -4,8 +4,8 @@ import { setCamp } from "../../src/services/camp/campService";
 import { updateSettings } from "../../src/services/settings/settingsService";
 import { INSIDE_WILDERNESS, OPEN_DUNES } from "../support/positions";
 import { createTestPhone } from "../support/testPhone";
-import { createFollowingPhone, getPosition, leaveTrack } from "./followingFixtures";
-import { CAMP_POSITION, createGuidingPhone, getSurface, guideToCamp } from "./surfacesSupport";
+import { createFollowingPhone, getPosition, leaveTrack } from "../support/following";
+import { CAMP_POSITION, createGuidingPhone, getSurface, guideToCamp } from "../support/surfaces";
 
 describe("content", () => {
   test("names the target, distance and direction", async () => {

@@ -7,7 +7,7 @@ import { updateSettings } from "../../src/services/settings/settingsService";
 import { refreshWeather } from "../../src/services/weather/refreshWeather";
 import { OPEN_DUNES } from "../support/positions";
 import { createTestPhone } from "../support/testPhone";
-import { CAMP_POSITION, createGuidingPhone, createPhoneWithCamp } from "./surfacesSupport";
+import { CAMP_POSITION, createGuidingPhone, createPhoneWithCamp } from "../support/surfaces";
 
 const HALFWAY_POSITION = offsetPosition(OPEN_DUNES, 0, 1000);
 

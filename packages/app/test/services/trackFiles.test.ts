@@ -5,8 +5,8 @@ import { readTrackPoints, renameTrack } from "../../src/services/tracks/trackSer
 import { createWaypoint, updateWaypoint } from "../../src/services/waypoints/waypointService";
 import { buildReadableFile } from "../support/fakes/fakeFileDevice";
 import { OPEN_DUNES, START_TIME_MS } from "../support/positions";
-import { createTestPhone } from "../support/testPhone";
-import { buildTrack, getTracks, ROUTE_GPX, saveTracks } from "./tracksSupport";
+import { createTestPhone, getToastMessage } from "../support/testPhone";
+import { buildTrack, getTracks, ROUTE_GPX, saveTracks } from "../support/tracks";
 
 const WAYPOINT_FIELDS = { name: "Tom & Jo <3 🌵", note: "Shade\nat noon", color: "teal" };
 const NOTHING_ADDED = {
@@ -48,10 +48,6 @@ function readContent({ services }) {
       .getState()
       .waypoints.map((waypoint) => ({ ...waypoint, id: null })),
   };
-}
-
-function getToastMessage() {
-  return phone.services.stores.session.getState().pendingToast?.message;
 }
 
 describe("import", () => {
@@ -191,7 +187,7 @@ describe("export", () => {
   test("says so when there is nothing to export", async () => {
     await exportEverything(phone.services);
 
-    expect(getToastMessage()).toBe("No tracks or waypoints to export yet");
+    expect(getToastMessage(phone)).toBe("No tracks or waypoints to export yet");
   });
 
   test("says so when the file cannot be written", async () => {
@@ -199,7 +195,7 @@ describe("export", () => {
 
     await exportTrack(phone.services, buildTrack());
 
-    expect(getToastMessage()).toMatch(/Couldn't export/);
+    expect(getToastMessage(phone)).toMatch(/Couldn't export/);
   });
 });
 

@@ -5,7 +5,7 @@ import { findTrackClosures } from "../../src/services/tracks/findTrackClosures";
 import { deleteTrack, readTrackPoints, renameTrack } from "../../src/services/tracks/trackService";
 import { INSIDE_WILDERNESS, START_TIME_MS } from "../support/positions";
 import { createTestPhone } from "../support/testPhone";
-import { buildTrack, getTracks, saveTracks } from "./tracksSupport";
+import { buildTrack, getTracks, saveTracks } from "../support/tracks";
 
 async function createPhoneWithTracks(tracks = [buildTrack()]) {
   const phone = await createTestPhone();

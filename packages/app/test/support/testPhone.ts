@@ -86,3 +86,7 @@ export async function createTestPhone({
   updateSettings(phone.services, settings);
   return phone;
 }
+
+export function getToastMessage({ services }) {
+  return services.stores.session.getState().pendingToast?.message;
+}

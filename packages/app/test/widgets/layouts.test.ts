@@ -7,12 +7,8 @@ import { buildWidgetSnapshot } from "../../src/services/surfaces/buildWidgetSnap
 import { DARK_COLORS, LIGHT_COLORS } from "../../src/theme/colors";
 import { actionsWidget, campWidget, weatherWidget } from "../../src/widgets/homeWidgets";
 import { buildLayoutProps } from "../../src/widgets/widgetTheme";
-import { createFollowingPhone, leaveTrack } from "../services/followingFixtures";
-import {
-  CAMP_POSITION,
-  createGuidingPhone,
-  createPhoneWithCamp,
-} from "../services/surfacesSupport";
+import { createFollowingPhone, leaveTrack } from "../support/following";
+import { CAMP_POSITION, createGuidingPhone, createPhoneWithCamp } from "../support/surfaces";
 import { INSIDE_WILDERNESS, START_TIME_MS } from "../support/positions";
 import { createTestPhone } from "../support/testPhone";
 import { listUnsupportedParts } from "./nativeSupport";

@@ -2,7 +2,7 @@ import { offsetPosition } from "@slipface/shared/geo";
 import { appendTrackPoints } from "../../src/db/trackPointRepository";
 import { insertTrackRow } from "../../src/db/trackRepository";
 import { loadTracks } from "../../src/services/tracks/loadTracks";
-import { OPEN_DUNES, START_TIME_MS } from "../support/positions";
+import { OPEN_DUNES, START_TIME_MS } from "./positions";
 
 /** One waypoint and one route of 1,112 m with no times or elevations. */
 export const ROUTE_GPX = `<gpx>

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { setCamp } from "../../src/services/camp/campService";
 import { startGuidance } from "../../src/services/guidance/guidanceService";
 import { syncSurfaces } from "../../src/services/surfaces/surfaceService";
-import { OPEN_DUNES } from "../support/positions";
-import { createTestPhone } from "../support/testPhone";
+import { OPEN_DUNES } from "./positions";
+import { createTestPhone } from "./testPhone";
 
 /** 1.2 mi due north of the rider. */
 export const CAMP_POSITION = offsetPosition(OPEN_DUNES, 0, 2000);

@@ -2,8 +2,8 @@ import { buildRide, createDuneProfile } from "../../../shared/test/support/rides
 import { addGpsNoise } from "../../../shared/test/support/rideNoise";
 import { startRecording } from "../../src/services/recording/recordingService";
 import { closeBackgroundLocationDialog } from "../../src/services/recording/recordingPermissions";
-import { OPEN_DUNES, START_TIME_MS } from "../support/positions";
-import { createTestPhone } from "../support/testPhone";
+import { OPEN_DUNES, START_TIME_MS } from "./positions";
+import { createTestPhone } from "./testPhone";
 
 /** Returns the noisy fixes of a ride east at 10 m/s, over a 30 m dune every 500 m. */
 export function buildDuneRide(durationS: number) {

@@ -1,8 +1,8 @@
 import { offsetPosition } from "@slipface/shared/geo";
 import { startGuidance } from "../../src/services/guidance/guidanceService";
-import { OPEN_DUNES } from "../support/positions";
-import { createTestPhone } from "../support/testPhone";
-import { buildTrack, saveTracks } from "./tracksSupport";
+import { OPEN_DUNES } from "./positions";
+import { createTestPhone } from "./testPhone";
+import { buildTrack, saveTracks } from "./tracks";
 
 export const TRACK_ID = "ridge-run";
 
