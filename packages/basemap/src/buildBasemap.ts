@@ -10,9 +10,11 @@ import { createGeoTiffSource } from "./sources/geotiff/geoTiffSource";
 import type { Raster } from "./sources/types";
 import { buildPyramids } from "./terrain/buildPyramids";
 import { writeTiles, type TileSummary } from "./tiles/writeTiles";
-import { TASK_CONCURRENCY, type TaskRunner } from "./workers/taskRunner";
+import type { TaskRunner } from "./workers/taskRunner";
 
 const RETRY_DELAY_MS = 2000;
+/** Four pictures at once bring peak memory close to 1.5 GB. */
+const PICTURE_CONCURRENCY = 3;
 
 /** Imports the USGS client and the credits parser on demand, because zod is slow to load. */
 async function loadRasters(options: CliOptions, progress: Progress): Promise<Raster[]> {
@@ -63,7 +65,7 @@ export async function buildBasemap(
     await writeFile(path.join(output.tileDirectory, "metadata.json"), `${metadata}\n`);
     await runStage(pictures, (picture) => tasks.writePicture({ ...picture, pyramids }), {
       label: "Rendering pictures",
-      concurrency: TASK_CONCURRENCY,
+      concurrency: PICTURE_CONCURRENCY,
       progress,
     });
     output.publish();

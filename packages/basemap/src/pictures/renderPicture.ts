@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from "sharp";
 import { ROADS } from "@slipface/catalog";
+import { runInArena } from "../grid/arena";
 import type { TerrainReader } from "../terrain/types";
 import { CHANNEL_COUNT, renderView } from "./renderView";
 import type { Camera, ImageSize, PictureFormat, View } from "./types";
@@ -20,8 +21,11 @@ function drawMarker(camera: Camera, { width, height }: ImageSize): Buffer {
 }
 
 async function encodeJpeg(image: Sharp, maxByteCount: number): Promise<Buffer> {
+  // Evaluates the pipeline once, and not for each quality.
+  const { data, info } = await image.removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
   for (const quality of JPEG_QUALITIES) {
-    const jpeg = await image.clone().jpeg({ quality, mozjpeg: true }).toBuffer();
+    const jpeg = await sharp(data, { raw }).jpeg({ quality, mozjpeg: true }).toBuffer();
     if (jpeg.length <= maxByteCount) return jpeg;
   }
   throw new Error(`the picture exceeds maxByteCount ${maxByteCount} at the lowest JPEG quality`);
@@ -35,7 +39,7 @@ export function renderPicture(
 ): Promise<Buffer> {
   const width = format.width * SUPERSAMPLING_FACTOR;
   const height = format.height * SUPERSAMPLING_FACTOR;
-  const pixels = renderView(terrain, ROADS, view, { width, height });
+  const pixels = runInArena(() => renderView(terrain, ROADS, view, { width, height }));
   const image = sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } })
     .resize(format.width, format.height)
     .sharpen({ sigma: 0.7, m1: 0.4, m2: 0.6 })
