@@ -4,6 +4,7 @@ import { simplifyLine } from "@slipface/shared/trackLines";
 import { desc, eq } from "drizzle-orm";
 import type { AppDatabase } from "./database";
 import { tracks } from "./schema/tracks";
+import { appendTrackPoints } from "./trackPointRepository";
 
 const MAX_OUTLINE_VERTEX_COUNT = 80;
 /** Five decimal places, about one meter. */
@@ -31,6 +32,12 @@ export function insertTrackRow(database: AppDatabase, { points, ...summary }: Tr
     .insert(tracks)
     .values({ ...summary, outline })
     .run();
+}
+
+/** Inserts a track with its points. */
+export function insertTrack(database: AppDatabase, track: Track): void {
+  appendTrackPoints(database, track.id, track.points);
+  insertTrackRow(database, track);
 }
 
 export function updateTrackName(database: AppDatabase, trackId: string, name: string): void {

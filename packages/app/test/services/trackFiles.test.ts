@@ -67,6 +67,15 @@ describe("import", () => {
     expect(getTracks(phone)).toMatchObject([{ name: "Weekend" }]);
   });
 
+  test("gives each unnamed waypoint a number that is not in use", async () => {
+    createWaypoint(phone.services, OPEN_DUNES, { ...WAYPOINT_FIELDS, name: "Waypoint 2" });
+
+    await importText(phone, '<gpx><wpt lat="32.9" lon="-115"/><wpt lat="32.8" lon="-115"/></gpx>');
+
+    const names = readContent(phone).waypoints.map(({ name }) => name);
+    expect(names.sort()).toEqual(["Waypoint 2", "Waypoint 3", "Waypoint 4"]);
+  });
+
   test("rolls the tracks back when a waypoint cannot be written", async () => {
     phone.sqlite.run(
       "CREATE TRIGGER fail BEFORE INSERT ON waypoints BEGIN SELECT RAISE(ABORT, 'disk full'); END",

@@ -18,6 +18,8 @@ export const WAYPOINT_COLORS = [
 
 export type WaypointColor = (typeof WAYPOINT_COLORS)[number];
 
+export const DEFAULT_WAYPOINT_COLOR: WaypointColor = "orange";
+
 /** The fields that a rider edits. */
 export const waypointFieldsSchema = z.object({
   name: z.string().trim().min(1).max(MAX_WAYPOINT_NAME_LENGTH),

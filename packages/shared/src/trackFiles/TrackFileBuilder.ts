@@ -1,14 +1,14 @@
 import type { LatLon } from "../geo";
 import {
+  DEFAULT_WAYPOINT_COLOR,
   MAX_TRACK_NAME_LENGTH,
   MAX_WAYPOINT_NAME_LENGTH,
   MAX_WAYPOINT_NOTE_LENGTH,
+  truncateText,
   type TrackPoint,
   type WaypointColor,
 } from "../schemas";
 import type { TrackFile, TrackMeasurements } from "./types";
-
-const DEFAULT_WAYPOINT_COLOR: WaypointColor = "orange";
 
 /** A waypoint as the file gives it. `position` is null when it is invalid. */
 export interface RawWaypoint {
@@ -28,10 +28,10 @@ export interface RawTrack {
   measurements: TrackMeasurements | null;
 }
 
-/** Shortens `text` to `maxLength` UTF-16 code units, ellipsis included, keeping surrogate pairs whole. */
-function truncateText(text: string, maxLength: number): string {
-  const prefix = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "");
-  return `${prefix.trimEnd()}…`;
+/** Shortens a `text` that exceeds `maxLength` to that length, ellipsis included. */
+function ellipsizeText(text: string, maxLength: number): string {
+  if (truncateText(text, maxLength) === text) return text;
+  return `${truncateText(text, maxLength - 1).trimEnd()}…`;
 }
 
 /** Applies the rules that GPX and KML share, and counts what they change. */
@@ -89,15 +89,15 @@ export class TrackFileBuilder {
       .split(/[\r\n]\s*/);
     const name = lines.map((line) => line.trimEnd()).join(" ");
     if (name === "") return null;
-    if (name.length <= maxLength) return name;
-    this.file.truncatedNameCount += 1;
-    return truncateText(name, maxLength);
+    const validName = ellipsizeText(name, maxLength);
+    if (validName !== name) this.file.truncatedNameCount += 1;
+    return validName;
   }
 
   private normalizeNote(rawNote: string): string {
     const note = rawNote.trim().normalize().replace(/\r\n?/g, "\n");
-    if (note.length <= MAX_WAYPOINT_NOTE_LENGTH) return note;
-    this.file.truncatedNoteCount += 1;
-    return truncateText(note, MAX_WAYPOINT_NOTE_LENGTH);
+    const validNote = ellipsizeText(note, MAX_WAYPOINT_NOTE_LENGTH);
+    if (validNote !== note) this.file.truncatedNoteCount += 1;
+    return validNote;
   }
 }

@@ -180,11 +180,11 @@ describe("length limits", () => {
   });
 
   test("truncates and counts a longer name without splitting an emoji", async () => {
-    const file = await parseText(buildWaypointGpx(`<name>${"🌵".repeat(21)}</name>`));
+    const file = await parseText(buildWaypointGpx(`<name>${"🌵".repeat(41)}</name>`));
 
     expect(file).toMatchObject({
       truncatedNameCount: 1,
-      waypoints: [{ name: `${"🌵".repeat(19)}…` }],
+      waypoints: [{ name: `${"🌵".repeat(39)}…` }],
     });
   });
 

@@ -89,6 +89,12 @@ test("keeps the line breaks of a note", async () => {
   expect((await exportAndParse({ waypoints: [waypoint] })).waypoints).toEqual([waypoint]);
 });
 
+test("keeps a name of 40 emoji, which the waypoint form accepts", async () => {
+  const waypoint = buildWaypoint({ name: "🌵".repeat(40) });
+
+  expect((await exportAndParse({ waypoints: [waypoint] })).waypoints).toEqual([waypoint]);
+});
+
 test("removes characters that XML cannot hold", () => {
   expect(exportText({ waypoints: [buildWaypoint({ name: "A\0\x0b\ud83cB" })] })).toContain(
     "<name>AB</name>",

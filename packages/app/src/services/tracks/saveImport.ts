@@ -1,25 +1,25 @@
 import type { Track, Waypoint } from "@slipface/shared/schemas";
 import type { FileWaypoint, TrackFile } from "@slipface/shared/trackFiles";
-import { appendTrackPoints } from "../../db/trackPointRepository";
-import { insertTrackRow } from "../../db/trackRepository";
+import { insertTrack } from "../../db/trackRepository";
 import { upsertWaypoint } from "../../db/waypointRepository";
 import type { ImportPhase } from "../../stores/trackStore";
 import { commitChanges } from "../commitChanges";
 import type { Services } from "../types";
-import { loadWaypoints } from "../waypoints/waypointService";
+import { generateDefaultNames, loadWaypoints } from "../waypoints/waypointService";
 import { loadTracks } from "./loadTracks";
 import { removeDuplicateTracks, removeDuplicateWaypoints } from "./removeDuplicates";
 
 /** A parsed file whose tracks have been named and measured. */
 export type MeasuredFile = Omit<TrackFile, "tracks"> & { tracks: Track[] };
 
-function buildWaypoints({ devices, stores, t }: Services, waypoints: FileWaypoint[]): Waypoint[] {
+function buildWaypoints(services: Services, waypoints: FileWaypoint[]): Waypoint[] {
+  const { devices } = services;
   const importedAt = new Date(devices.clock.getNowMs()).toISOString();
-  const firstNumber = stores.waypoints.getState().waypoints.length + 1;
+  const defaultNames = generateDefaultNames(services);
   return waypoints.map((waypoint, index) => ({
     ...waypoint,
     id: devices.createUuid(),
-    name: waypoint.name ?? t("waypoints.defaultName", { number: firstNumber + index }),
+    name: waypoint.name ?? defaultNames.next().value,
     createdAt: waypoint.createdAt ?? importedAt,
     updatedAt: importedAt,
   }));
@@ -34,10 +34,7 @@ export function saveImport(
   const newWaypoints = buildWaypoints(services, removeDuplicateWaypoints(services, waypoints));
 
   const isCommitted = commitChanges(services, (transaction) => {
-    for (const track of newTracks) {
-      appendTrackPoints(transaction, track.id, track.points);
-      insertTrackRow(transaction, track);
-    }
+    for (const track of newTracks) insertTrack(transaction, track);
     for (const waypoint of newWaypoints) upsertWaypoint(transaction, waypoint);
   });
   if (!isCommitted) return { status: "failed", failure: { code: "storage", lineNumber: null } };

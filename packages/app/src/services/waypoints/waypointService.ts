@@ -1,7 +1,9 @@
 import type { LatLon } from "@slipface/shared/geo";
 import {
+  DEFAULT_WAYPOINT_COLOR,
   MAX_WAYPOINT_NAME_LENGTH,
   MAX_WAYPOINT_NOTE_LENGTH,
+  truncateText,
   waypointFieldsSchema,
   type Waypoint,
   type WaypointFields,
@@ -15,25 +17,21 @@ export function loadWaypoints({ database, stores }: Services): void {
   stores.waypoints.setState({ waypoints: listWaypoints(database) });
 }
 
-/** Uses the first free number after the count of names. */
-function buildNumberedName({ stores, t }: Services): string {
-  const names = new Set(stores.waypoints.getState().waypoints.map(({ name }) => name));
-  let number = names.size + 1;
-  while (names.has(t("waypoints.defaultName", { number }))) number += 1;
-  return t("waypoints.defaultName", { number });
-}
-
-/** Counts code points, as the schema does, so that it never splits a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return Array.from(text).slice(0, maxLength).join("");
+/** Yields the numbered names that are not in use, starting after the count of names. */
+export function* generateDefaultNames({ stores, t }: Services): Generator<string, never> {
+  const usedNames = new Set(stores.waypoints.getState().waypoints.map(({ name }) => name));
+  for (let number = usedNames.size + 1; ; number += 1) {
+    const name = t("waypoints.defaultName", { number });
+    if (!usedNames.has(name)) yield name;
+  }
 }
 
 /** Returns valid fields for a new waypoint. A `suggestedName` that is too long is truncated and copied to the note. */
 export function getDefaultWaypointFields(services: Services, suggestedName = ""): WaypointFields {
-  const fullName = suggestedName.trim() || buildNumberedName(services);
+  const fullName = suggestedName.trim() || generateDefaultNames(services).next().value;
   const name = truncateText(fullName, MAX_WAYPOINT_NAME_LENGTH);
   const note = name === fullName ? "" : truncateText(fullName, MAX_WAYPOINT_NOTE_LENGTH);
-  return { name, note, color: "orange" };
+  return { name, note, color: DEFAULT_WAYPOINT_COLOR };
 }
 
 /** Returns the new waypoint, or null if it could not be stored. */
