@@ -1,5 +1,4 @@
-import { appendTrackPoints } from "@slipface/app/src/db/trackPointRepository";
-import { insertTrackRow } from "@slipface/app/src/db/trackRepository";
+import { insertTrack } from "@slipface/app/src/db/trackRepository";
 import { commitChanges } from "@slipface/app/src/services/commitChanges";
 import { loadTracks } from "@slipface/app/src/services/tracks/loadTracks";
 import type { Services } from "@slipface/app/src/services/types";
@@ -41,8 +40,7 @@ export function saveSampleTracks(services: Services, samples: readonly SampleTra
   commitChanges(services, (transaction) => {
     for (const sample of samples) {
       const track = buildTrack(sample, services.devices.clock.getNowMs());
-      appendTrackPoints(transaction, track.id, track.points);
-      insertTrackRow(transaction, track);
+      insertTrack(transaction, track);
     }
   });
   loadTracks(services);

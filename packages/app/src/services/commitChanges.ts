@@ -12,11 +12,15 @@ export function commitChanges(
   try {
     services.database.transaction(writeChanges);
   } catch (error) {
-    services.stores.session.setState({ writeError: String(error) });
+    reportWriteError(services, error);
     return false;
   }
   clearWriteError(services);
   return true;
+}
+
+export function reportWriteError({ stores }: Services, error: unknown): void {
+  stores.session.setState({ writeError: String(error) });
 }
 
 export function clearWriteError({ stores }: Services): void {

@@ -1,6 +1,5 @@
 import { offsetPosition } from "@slipface/shared/geo";
-import { appendTrackPoints } from "../../src/db/trackPointRepository";
-import { insertTrackRow } from "../../src/db/trackRepository";
+import { insertTrack } from "../../src/db/trackRepository";
 import { loadTracks } from "../../src/services/tracks/loadTracks";
 import { OPEN_DUNES, START_TIME_MS } from "./positions";
 
@@ -36,10 +35,7 @@ export function buildTrack({ start = OPEN_DUNES, startTimeMs = START_TIME_MS, ..
 
 export function saveTracks({ services }, tracks) {
   services.database.transaction((transaction) => {
-    for (const track of tracks) {
-      appendTrackPoints(transaction, track.id, track.points);
-      insertTrackRow(transaction, track);
-    }
+    for (const track of tracks) insertTrack(transaction, track);
   });
   loadTracks(services);
 }

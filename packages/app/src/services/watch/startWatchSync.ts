@@ -1,6 +1,7 @@
 import { buildPhoneContext } from "@slipface/shared/watch";
 import pLimit from "p-limit";
 import { listReceivedIds } from "../../db/watchRepository";
+import { reportWriteError } from "../commitChanges";
 import type { Services } from "../types";
 import { WEATHER_POSITION } from "../weather/weatherPosition";
 import { processInbox } from "./watchInbox";
@@ -29,7 +30,7 @@ async function syncWatch(services: Services, link: WatchLink): Promise<void> {
     const files = link.listInboxFiles();
     if (files.length > 0) await processInbox(services, files);
   } catch (error) {
-    services.stores.session.setState({ writeError: String(error) });
+    reportWriteError(services, error);
   }
   publishContext(services, link);
 }

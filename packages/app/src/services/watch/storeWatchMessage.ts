@@ -1,8 +1,7 @@
 import { computeRideStatistics } from "@slipface/shared/recording";
 import type { Track } from "@slipface/shared/schemas";
 import type { WatchCamp, WatchMessage, WatchRideMessage } from "@slipface/shared/watch";
-import { appendTrackPoints } from "../../db/trackPointRepository";
-import { insertTrackRow } from "../../db/trackRepository";
+import { insertTrack } from "../../db/trackRepository";
 import { appendReceivedId, listReceivedIds } from "../../db/watchRepository";
 import { formatDate } from "../../i18n/dates";
 import { saveCamp } from "../camp/campService";
@@ -35,8 +34,7 @@ function storeRide(services: Services, message: WatchRideMessage): boolean {
   const { t } = services;
   const track = buildTrack(message);
   const isCommitted = commitChanges(services, (transaction) => {
-    appendTrackPoints(transaction, track.id, track.points);
-    insertTrackRow(transaction, track);
+    insertTrack(transaction, track);
     appendReceivedId(transaction, track.id);
   });
   if (!isCommitted) return false;

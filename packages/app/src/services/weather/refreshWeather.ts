@@ -1,4 +1,5 @@
 import { retainKnownAlerts, weatherCacheSchema, type WeatherCache } from "@slipface/shared/weather";
+import { reportWriteError } from "../commitChanges";
 import { showToast } from "../toasts";
 import type { Services } from "../types";
 
@@ -37,7 +38,7 @@ export async function refreshWeather(services: Services): Promise<void> {
   try {
     if (cache !== saved) await devices.weather.storage.writeJson(JSON.stringify(cache));
   } catch (error) {
-    stores.session.setState({ writeError: String(error) });
+    reportWriteError(services, error);
   }
   stores.weather.setState({
     cache,
