@@ -5,6 +5,19 @@ const { version } = require("../package.json");
 const LOCAL_API_URL = "http://localhost:8787";
 
 /**
+ * Throws for an unknown APP_VARIANT, which would otherwise skip the checks of a store build.
+ * @param {Record<string, string | undefined>} environment
+ * @returns {boolean}
+ */
+function isStoreBuild(environment) {
+  const variant = environment.APP_VARIANT?.trim();
+  if (variant && variant !== "store") {
+    throw new Error(`APP_VARIANT must be "store" or empty, received "${variant}"`);
+  }
+  return variant === "store";
+}
+
+/**
  * @param {Record<string, string | undefined>} environment
  * @param {string} variableName
  * @returns {string | undefined} The URL without a trailing slash; undefined if the variable is empty.
@@ -12,7 +25,7 @@ const LOCAL_API_URL = "http://localhost:8787";
 function readBaseUrl(environment, variableName) {
   const value = environment[variableName]?.trim();
   if (!value) return undefined;
-  const protocols = environment.APP_VARIANT === "store" ? ["https:"] : ["https:", "http:"];
+  const protocols = isStoreBuild(environment) ? ["https:"] : ["https:", "http:"];
   if (!URL.canParse(value) || !protocols.includes(new URL(value).protocol)) {
     throw new Error(
       `${variableName} must be a URL with protocol ${protocols.join(" or ")}, received "${value}"`,
@@ -32,7 +45,7 @@ function buildAppConfig(environment, tilesDirectory) {
   const basemap = JSON.parse(readFileSync(path.join(tilesDirectory, "metadata.json"), "utf8"));
   const apiBaseUrl = readBaseUrl(environment, "API_BASE_URL");
 
-  if (environment.APP_VARIANT === "store") {
+  if (isStoreBuild(environment)) {
     const problems = [
       apiBaseUrl === undefined && "API_BASE_URL is not set; set it to the deployed API's https URL",
       basemap.kind !== "aerial" &&

@@ -49,3 +49,9 @@ test.each([
     buildAppConfig({ ...STORE_ENVIRONMENT, API_BASE_URL: url }, aerialTilesDirectory),
   ).toThrow(expectedMessage);
 });
+
+test.each(["production", "Store"])("rejects APP_VARIANT=%s", (variant) => {
+  expect(() => buildAppConfig({ APP_VARIANT: variant }, DEFAULT_TILES_DIRECTORY)).toThrow(
+    `APP_VARIANT must be "store" or empty, received "${variant}"`,
+  );
+});
