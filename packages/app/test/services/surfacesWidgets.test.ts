@@ -1,7 +1,7 @@
 import { offsetPosition } from "@slipface/shared/geo";
-import { MINUTE_MS } from "@slipface/shared/units";
+import { HOUR_MS, MINUTE_MS } from "@slipface/shared/units";
 import { setImmediate as flushPromises } from "node:timers/promises";
-import { buildWeatherCache } from "../../../shared/test/weather/builders";
+import { buildWeatherCache, FETCHED_AT_MS } from "../../../shared/test/weather/builders";
 import { setCamp } from "../../src/services/camp/campService";
 import { updateSettings } from "../../src/services/settings/settingsService";
 import { refreshWeather } from "../../src/services/weather/refreshWeather";
@@ -66,6 +66,20 @@ describe("snapshot", () => {
     expect((await getSnapshot(phone)).weather).toMatchObject({
       headline: "71°F",
       details: [{ text: "18 mph W" }, { text: expect.stringMatching(/^Sunset 4:[45]\d PM$/) }],
+    });
+  });
+
+  test("replaces an old reading with the saved forecast for the current hour", async () => {
+    const phone = await createTestPhone();
+    const { clock, weather } = phone.devices;
+    clock.advanceTime(FETCHED_AT_MS + 2 * HOUR_MS - clock.getNowMs());
+    weather.source.fetchWeather.mockResolvedValue(buildWeatherCache());
+
+    await refreshWeather(phone.services);
+
+    expect((await getSnapshot(phone)).weather).toMatchObject({
+      headline: "63°F",
+      time: { measuredAtMs: FETCHED_AT_MS },
     });
   });
 

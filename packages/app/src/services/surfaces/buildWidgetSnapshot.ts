@@ -1,7 +1,7 @@
 import { computeOffset, getCompassPoint } from "@slipface/shared/geo";
 import { STALE_FIX_AGE_MS } from "@slipface/shared/location";
 import { MPS_PER_MPH } from "@slipface/shared/units";
-import { computeSunValues, STALE_WEATHER_AGE_MS } from "@slipface/shared/weather";
+import { buildWeatherView, computeSunValues, STALE_WEATHER_AGE_MS } from "@slipface/shared/weather";
 import { createFormatter, type Formatter } from "../../i18n/createFormatter";
 import { formatDateTime, formatTime } from "../../i18n/dates";
 import type { ButtonActionName } from "../externalActions/externalAction";
@@ -58,7 +58,8 @@ function buildWeatherReading(services: Services, formatter: Formatter): WidgetRe
     icon: "weather",
     title: t("common.tabs.weather"),
   } as const;
-  const { sunset } = computeSunValues(devices.clock.getNowMs(), WEATHER_POSITION);
+  const nowMs = devices.clock.getNowMs();
+  const { sunset } = computeSunValues(nowMs, WEATHER_POSITION);
   const sunsetDetail = {
     icon: "sunset",
     text: t("surfaces.widgets.sunset", { time: formatTime(sunset) }),
@@ -68,7 +69,8 @@ function buildWeatherReading(services: Services, formatter: Formatter): WidgetRe
     return { ...frame, headline: prompt, isPrompt: true, summary: prompt, details: [sunsetDetail] };
   }
 
-  const { condition, tempF, windMph, windDirDeg } = cache.current;
+  const { current } = buildWeatherView(cache, nowMs, WEATHER_POSITION);
+  const { condition, tempF, windMph, windDirDeg } = current;
   const temperature = formatter.formatTemperature(tempF).text;
   const speed = formatter.formatSpeed(windMph * MPS_PER_MPH).text;
   const wind = windDirDeg === null ? speed : `${speed} ${getCompassPoint(windDirDeg)}`;
