@@ -64,7 +64,7 @@ function hasReachedFinish(route: FollowRoute, { alongTrackM, position }: Progres
 }
 
 /** The follow reducer. It returns the same `state` object when it ignores `fix`. */
-export function updateFollowState(
+export function reduceFollowing(
   route: FollowRoute,
   state: FollowState,
   fix: LocationFix,

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { buildAreaIndex, findContainingClosures, findCrossings } from "../../src/closures";
 import { computeBounds } from "../../src/geo";
 import { convertToPair, generatePositions, PROPERTY_OPTIONS } from "../support/arbitraries";
-import { buildClosure, buildPath, buildPosition, buildSquareRing } from "./closureFixtures";
+import { buildClosure, buildPath, buildPosition, buildSquareRing } from "./builders";
 
 const WEST = buildClosure("west", buildSquareRing(0, 0, 1000), buildSquareRing(400, 400, 200));
 const EAST = buildClosure("east", buildSquareRing(2000, 0, 1000));

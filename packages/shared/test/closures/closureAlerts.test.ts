@@ -1,5 +1,5 @@
 import { buildAreaIndex, reduceClosureAlerts } from "../../src/closures";
-import { buildClosure, buildPosition, buildSquareRing } from "./closureFixtures";
+import { buildClosure, buildPosition, buildSquareRing } from "./builders";
 
 // The rider moves along an east-west line. "first" spans 0 to 1,000 m east, "second" 1,200 to 2,200 m.
 const AREA = buildAreaIndex(

@@ -1,15 +1,7 @@
-import { readFileSync } from "node:fs";
 import { buildFollowRoute } from "../../src/following";
-import { parseTrackFile } from "../../src/trackFiles";
 import { buildFix, replayFixes } from "../following/builders";
 import { addGpsNoise } from "../support/rideNoise";
-
-async function readPoints(fileName: string) {
-  const bytes = readFileSync(
-    `${process.env.REFERENCE_DATA_DIRECTORY}/tracks/recordings/${fileName}`,
-  );
-  return (await parseTrackFile(bytes)).tracks.flatMap((track) => track.points);
-}
+import { readRecordedPoints } from "./referenceData";
 
 describe.each([
   "bicycle-garmin-edge-800.gpx",
@@ -24,7 +16,7 @@ describe.each([
   test.each(["forward", "reverse"] as const)(
     "keeps remainingM within 200 m in the %s direction",
     async (direction) => {
-      const route = buildFollowRoute(await readPoints(fileName), direction);
+      const route = buildFollowRoute(await readRecordedPoints(fileName), direction);
       if (!route) throw new Error(`${fileName} must contain a track`);
       const fixes = route.vertices.map(({ lat, lon }, index) =>
         buildFix([0, 0], { lat, lon, t: index * 1000 }),

@@ -1,13 +1,10 @@
-import { readFileSync } from "node:fs";
 import { computeRideStatistics } from "../../src/recording";
 import type { TrackStatistics } from "../../src/schemas";
-import { parseTrackFile } from "../../src/trackFiles";
 import { expectWithinPercent } from "../recording/recordRide";
+import { readRecordedPoints } from "./referenceData";
 
 async function replayRecording(fileName: string): Promise<TrackStatistics | null> {
-  const filePath = `${process.env.REFERENCE_DATA_DIRECTORY}/tracks/recordings/${fileName}`;
-  const { tracks } = await parseTrackFile(readFileSync(filePath));
-  return computeRideStatistics(tracks.flatMap(({ points }) => points));
+  return computeRideStatistics(await readRecordedPoints(fileName));
 }
 
 test.each([

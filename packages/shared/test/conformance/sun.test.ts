@@ -1,14 +1,13 @@
 import { readFileSync } from "node:fs";
 import { computeSunTimes, estimateUvIndex } from "../../src/sun";
 import { DUNES } from "../weather/builders";
+import { getReferencePath } from "./referenceData";
 
 const SUNSET_TOLERANCE_MS = 90_000;
 
 // Computed with PyEphem 4.1.4.
 const expectedValues: { sunset: { local: string }[]; uv: { local: string; uv_300du: number }[] } =
-  JSON.parse(
-    readFileSync(`${process.env.REFERENCE_DATA_DIRECTORY}/nws/sun-uv-expected.json`, "utf8"),
-  );
+  JSON.parse(readFileSync(getReferencePath("nws/sun-uv-expected.json"), "utf8"));
 
 test.each(expectedValues.sunset)("computes the sunset at $local within 90 s", ({ local }) => {
   const expectedSunsetMs = Date.parse(local);

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { computeRawDistanceM, parseTrackFile, type TrackFile } from "../../src/trackFiles";
 import { exportAndParse } from "../trackFiles/builders";
+import { getReferencePath } from "./referenceData";
 
 interface ExpectedLine {
   point_count: number;
@@ -16,7 +17,7 @@ interface ExpectedFile {
   segments: ExpectedLine[];
 }
 
-const TRACK_DIRECTORY = `${process.env.REFERENCE_DATA_DIRECTORY}/tracks`;
+const TRACK_DIRECTORY = getReferencePath("tracks");
 const LENGTH_TOLERANCE_RATIO = 0.001;
 /** The reference reader does not validate, and counts this file's marker at latitude 100. */
 const INVALID_WAYPOINT_COUNTS: Record<string, number> = { "formats/opentracks.kml": 1 };

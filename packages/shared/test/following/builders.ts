@@ -2,7 +2,7 @@ import {
   buildFollowRoute,
   computeFollowReading,
   INITIAL_FOLLOW_STATE,
-  updateFollowState,
+  reduceFollowing,
   type FollowDirection,
   type FollowEvent,
   type FollowReading,
@@ -76,7 +76,7 @@ export function replayFixes(
   const events: FollowEvent[] = [];
   const readings: FollowReading[] = [];
   for (const fix of fixes) {
-    const result = updateFollowState(route, state, fix, offTrackM);
+    const result = reduceFollowing(route, state, fix, offTrackM);
     state = result.state;
     events.push(...result.events);
     readings.push(computeFollowReading(route, state, fix));

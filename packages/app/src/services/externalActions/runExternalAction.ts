@@ -26,7 +26,7 @@ async function recordRide(services: Services): Promise<void> {
 }
 
 /** A destination inside a closure opens `detailRoute` instead, whose Go button asks first. */
-async function guideTo(
+async function guideToTarget(
   services: Services,
   target: GuidanceTarget,
   position: LatLon,
@@ -42,16 +42,21 @@ async function guideTo(
 
 async function guideToCamp(services: Services): Promise<void> {
   const { camp } = services.stores.camp.getState();
-  if (camp) await guideTo(services, { type: "camp" }, camp, "/camp");
+  if (camp) await guideToTarget(services, { type: "camp" }, camp, "/camp");
   else requestRoute(services, "/camp");
 }
 
 function guideToPlace(services: Services, place: Place): Promise<void> {
   const position = getPlacePosition(place, services.devices.clock.getNowMs());
-  return guideTo(services, { type: "place", refId: place.id }, position, `/place/${place.id}`);
+  return guideToTarget(
+    services,
+    { type: "place", refId: place.id },
+    position,
+    `/place/${place.id}`,
+  );
 }
 
-async function navigateTo(services: Services, name: string): Promise<void> {
+async function guideToNamedDestination(services: Services, name: string): Promise<void> {
   const [destination, ...otherDestinations] = matchVoiceDestinations(name);
   if (destination === "camp") return guideToCamp(services);
   if (destination && otherDestinations.length === 0) return guideToPlace(services, destination);
@@ -76,7 +81,7 @@ export async function runExternalAction(services: Services, action: ExternalActi
       await recordRide(services);
       break;
     case "navigate":
-      await navigateTo(services, action.destination);
+      await guideToNamedDestination(services, action.destination);
       break;
   }
 }

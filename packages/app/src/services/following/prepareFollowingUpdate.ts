@@ -1,4 +1,4 @@
-import { updateFollowState, type FollowEvent } from "@slipface/shared/following";
+import { reduceFollowing, type FollowEvent } from "@slipface/shared/following";
 import type { LocationFix } from "@slipface/shared/location";
 import { followProgressDocument } from "../../db/followRepository";
 import { guidanceDocument } from "../../db/guidanceRepository";
@@ -35,7 +35,7 @@ export function prepareFollowingUpdate(
   let { state } = session.progress;
   const events: FollowEvent[] = [];
   for (const fix of fixes) {
-    const result = updateFollowState(session.route, state, fix, offTrackM);
+    const result = reduceFollowing(session.route, state, fix, offTrackM);
     state = result.state;
     events.push(...result.events);
   }

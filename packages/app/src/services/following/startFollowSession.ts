@@ -1,4 +1,4 @@
-import { updateFollowState, type FollowState } from "@slipface/shared/following";
+import { reduceFollowing, type FollowState } from "@slipface/shared/following";
 import { isFixMarkable } from "@slipface/shared/location";
 import { followProgressDocument } from "../../db/followRepository";
 import { guidanceDocument } from "../../db/guidanceRepository";
@@ -13,7 +13,7 @@ function applyCurrentFix(
 ): FollowState {
   const { fix } = stores.location.getState();
   if (!fix || !isFixMarkable(fix, devices.clock.getNowMs())) return progress.state;
-  return updateFollowState(route, progress.state, fix, stores.settings.getState().offTrackM).state;
+  return reduceFollowing(route, progress.state, fix, stores.settings.getState().offTrackM).state;
 }
 
 /**

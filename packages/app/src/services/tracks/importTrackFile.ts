@@ -27,7 +27,7 @@ function getDefaultTrackName(
   return trackNameSchema.safeParse(name).data ?? t("tracks.import.defaultName");
 }
 
-async function readAndMeasure(
+async function readMeasuredFile(
   services: Services,
   file: ReadableFile,
   reportProgress: (fraction: number) => Promise<void>,
@@ -81,7 +81,7 @@ export async function importTrackFile(services: Services, file: ReadableFile): P
 
   setPhase({ status: "running", fraction: 0 });
   try {
-    setPhase(saveImport(services, await readAndMeasure(services, file, reportProgress)));
+    setPhase(saveImport(services, await readMeasuredFile(services, file, reportProgress)));
   } catch (error) {
     if (isCurrentJob()) setPhase({ status: "failed", failure: describeFailure(error) });
   }
