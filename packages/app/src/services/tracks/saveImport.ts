@@ -16,7 +16,7 @@ function buildWaypoints(services: Services, waypoints: FileWaypoint[]): Waypoint
   const { devices } = services;
   const importedAt = new Date(devices.clock.getNowMs()).toISOString();
   const defaultNames = generateDefaultNames(services);
-  return waypoints.map((waypoint, index) => ({
+  return waypoints.map((waypoint) => ({
     ...waypoint,
     id: devices.createUuid(),
     name: waypoint.name ?? defaultNames.next().value,
