@@ -10,6 +10,7 @@ export default defineConfig({
   ],
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? "test-results",
   fullyParallel: true,
+  workers: "100%",
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },

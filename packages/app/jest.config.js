@@ -40,4 +40,6 @@ module.exports = {
   projects: [servicesProject, ...platformProjects],
   // The first render in a cold run transforms the whole route tree.
   testTimeout: 180_000,
+  // A worker that has loaded React Native many times needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
 };
