@@ -69,7 +69,11 @@ export function getRoadStrokes(kind: MapRoad["kind"], strokeScale: number): Stro
 const LINE_CASING = { color: MAP_COLORS.outline, width: 8 };
 
 export const LINE_STROKES: Record<MapLine["style"], readonly StrokeStyle[]> = {
-  completed: [{ color: "#64748b", width: 5, lineCap: "round", zIndex: 10 }],
+  completed: createCasedStrokes(
+    { color: "#6b6b6b", width: 3.5 },
+    { color: "#d4d4d4", width: 5.5 },
+    9,
+  ),
   gap: [
     { color: "rgba(255, 255, 255, 0.7)", width: 5, lineCap: "butt", zIndex: 11 },
     { color: MAP_COLORS.ink, width: 2.5, lineCap: "butt", lineDash: [5, 5], zIndex: 12 },

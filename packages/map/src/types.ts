@@ -67,6 +67,13 @@ export interface MapPadding {
   left: number;
 }
 
+export interface Rectangle {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 export interface MapViewHandle {
   zoomBy: (zoomDelta: number) => void;
   moveCamera: (target: CameraTarget) => void;
@@ -93,6 +100,8 @@ export interface MapViewProps {
   initialCamera: CameraTarget;
   cameraMode: CameraMode;
   padding: MapPadding;
+  /** Where controls lie on the view, in points. Labels avoid them. Compared by identity. */
+  controlRectangles?: readonly Rectangle[];
   /** Darkens the terrain for night riding; pins and lines stay bright. */
   isDimmed: boolean;
   strings: MapStrings;

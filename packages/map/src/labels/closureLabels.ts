@@ -9,6 +9,7 @@ import {
   type Point,
 } from "../camera/projection";
 import { isOverviewZoom } from "../styles";
+import type { Rectangle } from "../types";
 import {
   areOverlapping,
   computeEnvelope,
@@ -17,7 +18,6 @@ import {
   insetRectangle,
   type LabelSpace,
   type MapLabel,
-  type Rectangle,
 } from "./labelSpace";
 import { createLabelText, type LabelText } from "./labelText";
 

@@ -9,6 +9,7 @@ import {
   type Size,
   type Viewport,
 } from "../camera/projection";
+import type { Rectangle } from "../types";
 import type { LabelText } from "./labelText";
 
 /** The least distance between a label and anything else, in points. */
@@ -21,13 +22,6 @@ export interface MapLabel extends LatLon {
   text: LabelText;
   /** How far the label's center is below its position, in points; negative if above. */
   offsetY: number;
-}
-
-export interface Rectangle {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
 }
 
 /** The screen during one layout: where the map lies on it, and which rectangles are occupied. */

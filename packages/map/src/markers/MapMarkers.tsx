@@ -41,6 +41,7 @@ export function MapMarkers({ Anchor, camera, mapProps }: MapMarkersProps): React
         pins={pins}
         closures={closures}
         roads={roads}
+        controlRectangles={mapProps.controlRectangles}
         isDimmed={isDimmed}
         closureCaption={strings.closureCaption}
         closureCaptionsById={strings.closureCaptionsById}
@@ -62,7 +63,7 @@ export function MapMarkers({ Anchor, camera, mapProps }: MapMarkersProps): React
 
 interface FeatureMarkersProps
   extends
-    Pick<MapViewProps, "pins" | "closures" | "roads" | "isDimmed">,
+    Pick<MapViewProps, "pins" | "closures" | "roads" | "controlRectangles" | "isDimmed">,
     Omit<MapStrings, "rider">,
     Omit<MapMarkersProps, "mapProps"> {
   onPinPress: (pinId: string) => void;
@@ -76,6 +77,7 @@ const FeatureMarkers = memo(function FeatureMarkers(props: FeatureMarkersProps):
     closureCaption,
     closureCaptionsById,
     clusterSuffix,
+    controlRectangles,
     isDimmed,
     onPinPress,
   } = props;
@@ -88,7 +90,8 @@ const FeatureMarkers = memo(function FeatureMarkers(props: FeatureMarkersProps):
     [props.closures, closureCaption, closureCaptionsById],
   );
   const roads = useMemo(() => props.roads.map(projectRoad), [props.roads]);
-  const layout = layOutMarkers({ queryPins, closures, roads }, camera.layoutPose, camera.viewport);
+  const sources = { queryPins, closures, roads, controlRectangles };
+  const layout = layOutMarkers(sources, camera.layoutPose, camera.viewport);
 
   return (
     <>

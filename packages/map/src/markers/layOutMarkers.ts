@@ -10,6 +10,7 @@ import { placeClosureLabel, type ProjectedClosure } from "../labels/closureLabel
 import { createLabelSpace, createRectangle, type MapLabel } from "../labels/labelSpace";
 import { placePinLabels } from "../labels/pinLabels";
 import { placeRoadLabel, type ProjectedRoad } from "../labels/roadLabels";
+import type { Rectangle } from "../types";
 import type { ClusteredPins, QueryPins } from "./clustering";
 import { getClusterDiameter, getPinDiameter } from "./markerSizes";
 
@@ -17,6 +18,7 @@ export interface MarkerSources {
   queryPins: QueryPins;
   closures: readonly ProjectedClosure[];
   roads: readonly ProjectedRoad[];
+  controlRectangles?: readonly Rectangle[];
 }
 
 export interface MarkerLayout extends ClusteredPins {
@@ -44,6 +46,7 @@ export function layOutMarkers(
 ): MarkerLayout {
   const { pins, clusters } = sources.queryPins(computeMarkerBounds(pose, viewport), pose.zoom);
   const space = createLabelSpace(pose, viewport);
+  for (const rectangle of sources.controlRectangles ?? []) space.occupyRectangle(rectangle);
 
   function occupyDisc(position: LatLon, diameter: number): void {
     const center = space.convertToScreen(projectPosition(position));

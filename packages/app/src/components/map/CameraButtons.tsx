@@ -59,7 +59,7 @@ export function CameraButtons({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACING.sm, marginLeft: "auto" },
+  group: { gap: SPACING.sm },
   row: { flexDirection: "row" },
   reversedRow: { flexDirection: "row-reverse" },
   square: { borderRadius: RADIUS.card },

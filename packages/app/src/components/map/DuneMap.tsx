@@ -2,17 +2,18 @@ import type { CameraMode, MapCamera, MapLine, MapPin } from "@slipface/map";
 import type { LatLon } from "@slipface/shared/geo";
 import { router, useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useCallback, useState, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout";
 import { useServices } from "../../hooks/useServices";
 import { ensureLocationAccess } from "../../services/location/locationAccess";
 import { showToast } from "../../services/toasts";
-import { SPACING, TOUCH_SIZE } from "../../theme/tokens";
+import { SPACING } from "../../theme/tokens";
 import { CameraButtons } from "./CameraButtons";
 import { RiderMapView } from "./RiderMapView";
 import { ScaleBar } from "./ScaleBar";
+import { useControlLayout, type Clearances } from "./useControlLayout";
 import { useIsMapDimmed } from "./useIsMapDimmed";
 import type { MapCameraControl } from "./useMapCamera";
 
@@ -22,22 +23,16 @@ const NEXT_CAMERA_MODE: Record<CameraMode, CameraMode> = {
   courseUp: "northUp",
 };
 const NO_LINES: readonly MapLine[] = [];
-/** The column of camera buttons needs this much free height, in points. */
-const MIN_COLUMN_HEIGHT = 272;
-/** With less free height than this, the row of camera buttons would cover the middle of the map. */
-const MIN_UNCOVERED_HEIGHT = 200;
-const BUTTON_CLEARANCE = TOUCH_SIZE.riding + SPACING.md;
+/** Beyond this scale, in meters per point, pins are dense enough to hide a line. */
+const MAX_SPARSE_PIN_SCALE = 24;
 
-export interface DuneMapProps {
+export interface DuneMapProps extends Clearances {
   camera: MapCameraControl;
   /** A press on a pin whose id starts with "/" opens that route. */
   pins: readonly MapPin[];
   lines?: readonly MapLine[];
-  /** The heights that the screen's own controls cover, beyond the safe area. */
-  topClearance?: number;
-  bottomClearance?: number;
-  /** The width that they cover. It moves the camera's focus, but not the scale bar. */
-  leftClearance?: number;
+  /** Hides the pins that can cluster while the map is zoomed out so far that they would cover `lines`. */
+  hasLinePriority?: boolean;
   /** Shown next to the scale bar. */
   legendButton?: ReactNode;
   onLongPress?: (position: LatLon) => void;
@@ -52,11 +47,10 @@ export function DuneMap({
   camera,
   pins,
   lines = NO_LINES,
-  topClearance = 0,
-  bottomClearance = 0,
-  leftClearance = 0,
+  hasLinePriority = false,
   legendButton,
   onLongPress,
+  ...clearances
 }: DuneMapProps): ReactNode {
   const { mapRef, initialTarget, mode, setMode } = camera;
   const services = useServices();
@@ -64,22 +58,15 @@ export function DuneMap({
   const { isShort } = useLayout();
   const isDimmed = useIsMapDimmed();
   const isFocused = useIsFocused();
-  const [height, setHeight] = useState(Infinity);
+  const { padding, controlRectangles, hasButtonRow, legend, buttons, measureMap } =
+    useControlLayout(clearances, "bounds" in initialTarget);
   const [metersPerPoint, setMetersPerPoint] = useState<number | null>(null);
 
-  const top = insets.top + topClearance;
-  const bottom = insets.bottom + bottomClearance;
-  const freeHeight = height - top - bottom;
-  const hasButtonRow = freeHeight < MIN_COLUMN_HEIGHT;
-  // Fitted bounds reach the edges of the view, so they must always clear the camera buttons.
-  const mustClearButtons = "bounds" in initialTarget || freeHeight < MIN_UNCOVERED_HEIGHT;
-  const buttonClearance = mustClearButtons ? BUTTON_CLEARANCE : 0;
-  const padding = {
-    top,
-    right: insets.right + (hasButtonRow ? 0 : buttonClearance),
-    bottom: bottom + (hasButtonRow ? buttonClearance : 0),
-    left: insets.left + leftClearance,
-  };
+  const mustFilterPins = hasLinePriority && (metersPerPoint ?? Infinity) > MAX_SPARSE_PIN_SCALE;
+  const visiblePins = useMemo(
+    () => (mustFilterPins ? pins.filter((pin) => !pin.canCluster) : pins),
+    [mustFilterPins, pins],
+  );
   const handleCameraChange = useCallback((nextCamera: MapCamera) => {
     // Three digits are enough for the scale bar, and stay the same while the map only pans.
     setMetersPerPoint(Number(nextCamera.metersPerPoint.toPrecision(3)));
@@ -94,26 +81,32 @@ export function DuneMap({
   }
 
   return (
-    <View style={styles.map} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View style={styles.map} onLayout={measureMap}>
       {isFocused && insets.top > 0 && <StatusBar style={isDimmed ? "light" : "dark"} />}
       <RiderMapView
         ref={mapRef}
-        pins={pins}
+        pins={visiblePins}
         lines={lines}
         initialCamera={initialTarget}
         cameraMode={mode}
         padding={padding}
+        controlRectangles={controlRectangles}
         isDimmed={isDimmed}
         onPinPress={openPinRoute}
         onLongPress={onLongPress}
         onPan={() => setMode("northUp")}
         onCameraChange={handleCameraChange}
       />
-      <View style={[styles.controls, { bottom, left: insets.left, right: insets.right }]}>
-        <View style={[styles.legend, isShort && styles.legendRow]}>
-          {legendButton}
-          {metersPerPoint !== null && <ScaleBar metersPerPoint={metersPerPoint} />}
-        </View>
+      <View
+        onLayout={legend.onLayout}
+        style={[styles.legend, isShort && styles.legendRow, legend.position]}
+      >
+        {legendButton}
+        {metersPerPoint !== null && (
+          <ScaleBar metersPerPoint={metersPerPoint} maxWidth={legend.maxWidth} />
+        )}
+      </View>
+      <View onLayout={buttons.onLayout} style={[styles.buttons, buttons.position]}>
         <CameraButtons
           cameraMode={mode}
           isHorizontal={hasButtonRow}
@@ -127,13 +120,12 @@ export function DuneMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  legend: { alignItems: "flex-start", gap: SPACING.sm, pointerEvents: "box-none" },
-  legendRow: { flexDirection: "row", alignItems: "flex-end" },
-  controls: {
+  legend: {
     position: "absolute",
-    flexDirection: "row",
-    alignItems: "flex-end",
-    padding: SPACING.md,
+    alignItems: "flex-start",
+    gap: SPACING.sm,
     pointerEvents: "box-none",
   },
+  legendRow: { flexDirection: "row", alignItems: "flex-end" },
+  buttons: { position: "absolute" },
 });

@@ -6,10 +6,13 @@ import { StyleSheet, View } from "react-native";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useTheme } from "../../providers/ThemeProvider";
-import { RADIUS, SPACING } from "../../theme/tokens";
+import { FLOATING_SHADOW, RADIUS, SPACING } from "../../theme/tokens";
 import { Text } from "../ui";
 
 const MAX_BAR_WIDTH = 88;
+const MIN_AVAILABLE_BAR_WIDTH = 40;
+/** The width of the label and the padding, in points. */
+const LABEL_WIDTH = 64;
 
 const ROUND_LENGTHS_M: Record<UnitSystem, number[]> = {
   imperial: [
@@ -19,15 +22,21 @@ const ROUND_LENGTHS_M: Record<UnitSystem, number[]> = {
   metric: [5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000],
 };
 
-export function ScaleBar({ metersPerPoint }: { metersPerPoint: number }): ReactNode {
+interface ScaleBarProps {
+  metersPerPoint: number;
+  maxWidth: number;
+}
+
+export function ScaleBar({ metersPerPoint, maxWidth }: ScaleBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDistance } = useFormatter();
   const units = useAppStore("settings", (settings) => settings.units);
+  const maxBarWidth = Math.min(MAX_BAR_WIDTH, maxWidth - LABEL_WIDTH);
   const lengthM = ROUND_LENGTHS_M[units].findLast(
-    (candidateM) => candidateM / metersPerPoint <= MAX_BAR_WIDTH,
+    (candidateM) => candidateM / metersPerPoint <= maxBarWidth,
   );
-  if (lengthM === undefined) return null;
+  if (lengthM === undefined || maxBarWidth < MIN_AVAILABLE_BAR_WIDTH) return null;
 
   const { value, unit, spoken } = formatDistance(lengthM);
   return (
@@ -35,7 +44,7 @@ export function ScaleBar({ metersPerPoint }: { metersPerPoint: number }): ReactN
       accessible
       role="img"
       aria-label={t("map.scale", { distance: spoken })}
-      style={[styles.container, { backgroundColor: `${colors.card}d9` }]}
+      style={[styles.container, { backgroundColor: colors.card }]}
     >
       <View style={[styles.bar, { width: lengthM / metersPerPoint, borderColor: colors.text }]} />
       <Text variant="tab">{`${Number(value)} ${unit}`}</Text>
@@ -51,6 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.small,
+    boxShadow: FLOATING_SHADOW,
     pointerEvents: "none",
   },
   bar: { height: 7, borderWidth: 2, borderTopWidth: 0 },

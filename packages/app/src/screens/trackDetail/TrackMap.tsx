@@ -74,6 +74,7 @@ export function TrackMap({ outline, trackLines, bounds, cursor }: TrackMapProps)
   );
   return (
     <DuneMap
+      hasLinePriority
       camera={camera}
       pins={pins}
       lines={lines}

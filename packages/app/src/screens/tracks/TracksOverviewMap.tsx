@@ -5,6 +5,7 @@ import { useEffect, useMemo, type ReactNode } from "react";
 import { DuneMap } from "../../components/map/DuneMap";
 import { useMapCamera } from "../../components/map/useMapCamera";
 import { useMapPins } from "../../components/map/useMapPins";
+import { OVERVIEW_TARGET } from "../../components/map/useRiderCamera";
 import type { ListedTrack } from "../../stores/trackStore";
 
 /** Every line is a native map overlay. */
@@ -18,8 +19,8 @@ function buildOverview(tracks: readonly ListedTrack[]): { lines: MapLine[]; targ
     )
     .slice(0, MAX_LINE_COUNT)
     .map(({ id, outline }): MapLine => ({ id, style: "track", positions: outline }));
-  const bounds =
-    lines.length === 0 ? AREA_BOUNDS : computeBounds(lines.flatMap(({ positions }) => positions));
+  if (lines.length === 0) return { lines, target: OVERVIEW_TARGET };
+  const bounds = computeBounds(lines.flatMap(({ positions }) => positions));
   return { lines, target: { bounds } };
 }
 
@@ -30,5 +31,5 @@ export function TracksOverviewMap({ tracks }: { tracks: readonly ListedTrack[] }
   const camera = useMapCamera(target);
   const { moveCamera } = camera;
   useEffect(() => moveCamera(target), [moveCamera, target]);
-  return <DuneMap camera={camera} pins={pins} lines={lines} />;
+  return <DuneMap camera={camera} pins={pins} lines={lines} hasLinePriority={lines.length > 0} />;
 }
