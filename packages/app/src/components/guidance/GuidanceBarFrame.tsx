@@ -57,16 +57,15 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.md,
+    gap: SPACING.sm,
     padding: SPACING.sm,
-    paddingLeft: SPACING.md,
   },
   text: { flex: 1 },
   figures: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
   },
   stopButton: { minWidth: 72, margin: SPACING.sm, marginLeft: 0 },
 });

@@ -10,6 +10,7 @@ import { IconButton } from "../ui";
 import { ScreenFooter } from "./ScreenFooter";
 import { SidePane } from "./SidePane";
 import { TopOverlay } from "./TopOverlay";
+import { useScrollOverflow } from "./useScrollOverflow";
 
 interface PanelScreenProps {
   /** A map or a picture that fills the space the panel leaves, at least a third of the screen. */
@@ -33,6 +34,7 @@ export function PanelScreen({
   const { colors } = useTheme();
   const { isWide, panelWidth } = useLayout();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const widePanelStyle = {
     width: panelWidth + insets.left,
     paddingLeft: insets.left,
@@ -60,13 +62,14 @@ export function PanelScreen({
         style={[{ backgroundColor: colors.page }, isWide ? widePanelStyle : styles.bottomPanel]}
       >
         <ScrollView
+          {...scrollViewProps}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
-        <ScreenFooter>{footer}</ScreenFooter>
+        <ScreenFooter hasDivider={isOverflowing}>{footer}</ScreenFooter>
       </View>
     </View>
   );

@@ -13,6 +13,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from "../../theme/tokens";
 import { ScreenFooter } from "./ScreenFooter";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { SidePane } from "./SidePane";
+import { useScrollOverflow } from "./useScrollOverflow";
 
 interface ScreenProps extends ScreenHeaderProps {
   /** False when `children` is a list that scrolls and pads itself. */
@@ -39,6 +40,7 @@ export function Screen({
   const { colors } = useTheme();
   const { isWide, panelWidth } = useLayout();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   // KeyboardAvoidingView must be told how far any status banners push the screen down.
   const [windowOffsetY, setWindowOffsetY] = useState(0);
   const screenRef = useRef<ComponentRef<typeof View>>(null);
@@ -65,6 +67,7 @@ export function Screen({
           <ScreenHeader {...headerProps} />
           {isScrollable ? (
             <ScrollView
+              {...scrollViewProps}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}
@@ -74,7 +77,9 @@ export function Screen({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
+          {footer !== undefined && (
+            <ScreenFooter hasDivider={isOverflowing || !isScrollable}>{footer}</ScreenFooter>
+          )}
         </View>
       </KeyboardAvoidingView>
       {hasSideMap && <SidePane>{sideMap}</SidePane>}

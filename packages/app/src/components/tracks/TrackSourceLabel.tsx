@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/tokens";
-import { Icon, Text, type IconName } from "../ui";
+import { CaptionIcon, Text, type IconName } from "../ui";
 
 const SOURCE_ICONS: Record<TrackSource, IconName> = {
   phone: "cellphone",
@@ -15,7 +15,7 @@ export function TrackSourceLabel({ source }: { source: TrackSource }): ReactNode
   const { t } = useTranslation();
   return (
     <View style={styles.label}>
-      <Icon name={SOURCE_ICONS[source]} size={16} color="mutedText" />
+      <CaptionIcon name={SOURCE_ICONS[source]} color="mutedText" />
       <Text variant="caption" color="mutedText">
         {t(`tracks.sources.${source}`)}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../providers/ThemeProvider";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { Icon, type IconName } from "./Icon";
@@ -15,11 +16,15 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+  // On a phone in landscape the icon would push the buttons off the screen.
+  const isCompact = useLayout().isShort && children !== undefined;
   return (
-    <View style={styles.container}>
-      <View style={[styles.disc, { backgroundColor: colors.primaryTint }]}>
-        <Icon name={icon} size={44} color="onPrimaryTint" />
-      </View>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      {!isCompact && (
+        <View style={[styles.disc, { backgroundColor: colors.primaryTint }]}>
+          <Icon name={icon} size={44} color="onPrimaryTint" />
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -43,6 +48,7 @@ const styles = StyleSheet.create({
     maxWidth: 380,
     padding: SPACING.lg,
   },
+  compactContainer: { paddingVertical: 0 },
   disc: {
     alignSelf: "center",
     marginBottom: SPACING.sm,

@@ -2,6 +2,9 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactNode } from "react";
 import { useTheme } from "../../providers/ThemeProvider";
 import type { ColorName } from "../../theme/colors";
+import { getTextScale } from "../../theme/typography";
+
+const CAPTION_ICON_SIZE = 16;
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -24,4 +27,10 @@ export function Icon({ name, size = 24, color = "text", fixedColor }: IconProps)
       color={fixedColor ?? colors[color]}
     />
   );
+}
+
+/** A small icon that grows with the caption text beside it. */
+export function CaptionIcon(iconProps: Pick<IconProps, "name" | "color">): ReactNode {
+  const { fontScale } = useTheme();
+  return <Icon {...iconProps} size={CAPTION_ICON_SIZE * getTextScale("caption", fontScale)} />;
 }

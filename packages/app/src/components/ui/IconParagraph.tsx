@@ -28,7 +28,7 @@ export function IconParagraph({
       <IconTile icon={icon} />
       <View style={styles.text}>
         {title !== undefined && (
-          <Text role="heading" variant="button">
+          <Text role="heading" variant="bodyStrong">
             {title}
           </Text>
         )}

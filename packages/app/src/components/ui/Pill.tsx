@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../providers/ThemeProvider";
 import { TONES, type Tone } from "../../theme/colors";
 import { RADIUS, SPACING } from "../../theme/tokens";
-import { Icon, type IconName } from "./Icon";
+import { CaptionIcon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
 interface PillProps {
@@ -18,7 +18,7 @@ export function Pill({ label, icon, tone = "neutral", accessibilityLabel }: Pill
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={16} color={foreground} />}
+      {icon && <CaptionIcon name={icon} color={foreground} />}
       <Text
         aria-label={accessibilityLabel}
         variant="captionStrong"

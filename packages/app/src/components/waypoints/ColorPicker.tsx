@@ -2,6 +2,7 @@ import { WAYPOINT_COLORS, type WaypointColor } from "@slipface/shared/schemas";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../providers/ThemeProvider";
 import { PIN_COLORS, WAYPOINT_PIN_COLORS } from "../../theme/colors";
 import { RADIUS, SPACING, TOUCH_SIZE } from "../../theme/tokens";
@@ -15,6 +16,7 @@ interface ColorPickerProps {
 export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isShort } = useLayout();
   return (
     <Section
       title={t("waypoints.color")}
@@ -30,6 +32,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
             onPress={() => onChange(color)}
             style={[
               styles.swatch,
+              isShort && styles.singleRowSwatch,
               { backgroundColor: WAYPOINT_PIN_COLORS[color] },
               // Black is invisible on a dark sheet without an outline.
               color === "black" && { borderWidth: 1, borderColor: colors.mutedText },
@@ -54,4 +57,5 @@ const styles = StyleSheet.create({
     height: TOUCH_SIZE.regular,
     borderRadius: RADIUS.card,
   },
+  singleRowSwatch: { flexBasis: TOUCH_SIZE.regular },
 });

@@ -8,6 +8,9 @@ import {
 import { useState, type ReactNode } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../hooks/useLayout";
+import { SPACING } from "../../theme/tokens";
 import { Button, ButtonRow, FormSheet, TextField } from "../ui";
 import { ColorPicker } from "./ColorPicker";
 
@@ -61,6 +64,7 @@ export function WaypointFormSheet({
   children,
 }: WaypointFormSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(waypointFieldsSchema),
@@ -81,13 +85,25 @@ export function WaypointFormSheet({
       onClose={onClose}
     >
       {children}
-      <WaypointTextField control={control} name="name" />
-      <WaypointTextField control={control} name="note" />
+      <View style={[styles.fields, isShort && styles.fieldRow]}>
+        <View style={isShort && styles.fieldCell}>
+          <WaypointTextField control={control} name="name" />
+        </View>
+        <View style={isShort && styles.fieldCell}>
+          <WaypointTextField control={control} name="note" />
+        </View>
+      </View>
       <ColorPicker value={colorField.value} onChange={colorField.onChange} />
       <ButtonRow>
-        <Button label={t("common.save")} onPress={() => void submitForm()} />
+        <Button icon="check" label={t("common.save")} onPress={() => void submitForm()} />
         {deleteButton}
       </ButtonRow>
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+  fieldRow: { flexDirection: "row" },
+  fieldCell: { flex: 1 },
+});

@@ -4,6 +4,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { Button, EmptyState, Text } from "../../components/ui";
 import { errors } from "../../i18n/en/errors";
 import { useTheme } from "../../providers/ThemeProvider";
+import { SPACING } from "../../theme/tokens";
 
 interface ErrorScreenProps {
   error: unknown;
@@ -27,4 +28,7 @@ export function ErrorScreen({ error, retry }: ErrorScreenProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+});

@@ -6,6 +6,7 @@ import { LocationAccessNotice } from "../../components/location/LocationAccessNo
 import { Text } from "../../components/ui";
 import { useCrossings } from "../../hooks/useDestination";
 import { useLayout } from "../../hooks/useLayout";
+import { useTheme } from "../../providers/ThemeProvider";
 import type { Destination } from "../../services/guidance/resolveDestination";
 import { SPACING } from "../../theme/tokens";
 import { GuidanceReadout } from "./GuidanceReadout";
@@ -18,9 +19,11 @@ export function GuidancePanel({ destination }: { destination: Destination }): Re
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { isShort, isWide } = useLayout();
+  const { fontScale } = useTheme();
   const { closures, hazards } = useCrossings(destination);
   const hasCrossings = closures.length + hazards.length > 0;
-  const isCompact = isShort || (hasCrossings && height < MIN_STACKED_WINDOW_HEIGHT);
+  const canStackWarnings = height >= MIN_STACKED_WINDOW_HEIGHT * fontScale;
+  const isCompact = isShort || (hasCrossings && !canStackWarnings);
 
   return (
     <>

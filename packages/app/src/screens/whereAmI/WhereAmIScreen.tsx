@@ -36,7 +36,11 @@ function PositionReport({ fix, isStale }: { fix: LocationFix; isStale: boolean }
   return (
     <>
       {isStale && (
-        <Notice title={t("location.stale", { age })} message={t("whereAmI.staleMessage")} />
+        <Notice
+          icon="crosshairs-question"
+          title={t("location.stale", { age })}
+          message={t("whereAmI.staleMessage")}
+        />
       )}
       <Text
         aria-label={relativePosition.spoken}
@@ -46,6 +50,14 @@ function PositionReport({ fix, isStale }: { fix: LocationFix; isStale: boolean }
         {relativePosition.text}
       </Text>
       <CoordinatesCard position={fix} isStale={isStale} />
+      <ButtonRow>
+        <Button
+          icon="content-copy"
+          label={t("whereAmI.copy")}
+          onPress={() => void copyPosition(services, fix)}
+        />
+        <ShareButton name={t("whereAmI.shareName", { time: formatTime(fix.t) })} position={fix} />
+      </ButtonRow>
       <StatisticRow>
         <Statistic
           size="heading"
@@ -59,15 +71,6 @@ function PositionReport({ fix, isStale }: { fix: LocationFix; isStale: boolean }
           figure={{ value: age, unit: "", text: age, spoken: age }}
         />
       </StatisticRow>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="content-copy"
-          label={t("whereAmI.copy")}
-          onPress={() => void copyPosition(services, fix)}
-        />
-        <ShareButton name={t("whereAmI.shareName", { time: formatTime(fix.t) })} position={fix} />
-      </ButtonRow>
       <NearestRangerStation fix={fix} />
     </>
   );
