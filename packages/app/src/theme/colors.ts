@@ -24,6 +24,8 @@ export const LIGHT_COLORS = {
   closure: "#7e22ce",
   onClosure: "#ffffff",
   rider: "#2563eb",
+  toast: "#0f172a",
+  onToast: "#ffffff",
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;
@@ -50,9 +52,11 @@ export const DARK_COLORS: ThemeColors = {
   onWarningTint: "#fde68a",
   warningText: "#fbbf24",
   rider: "#60a5fa",
+  toast: "#404040",
+  onToast: "#f5f5f5",
 };
 
-/** Background and foreground pairs for pills, notices and banners. */
+/** Background and foreground pairs for pills, notices, banners and toasts. */
 export const TONES = {
   neutral: { background: "mutedSurface", foreground: "text" },
   primary: { background: "primary", foreground: "onPrimary" },
@@ -62,6 +66,7 @@ export const TONES = {
   warning: { background: "warning", foreground: "onWarning" },
   warningTint: { background: "warningTint", foreground: "onWarningTint" },
   closure: { background: "closure", foreground: "onClosure" },
+  toast: { background: "toast", foreground: "onToast" },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export type Tone = keyof typeof TONES;

@@ -22,7 +22,6 @@ export function CrossingNotices({ destination, ...noticeProps }: CrossingNotices
         <Notice
           isAlert
           tone="closure"
-          icon="cancel"
           title={t("closures.crossing")}
           message={joinFeatureNames(closures)}
           {...noticeProps}

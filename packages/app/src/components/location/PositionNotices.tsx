@@ -15,7 +15,6 @@ export function PositionNotices({ position }: { position: LatLon }): ReactNode {
       {closures.length > 0 && (
         <Notice
           tone="closure"
-          icon="cancel"
           title={t("closures.destinationInside")}
           message={joinFeatureNames(closures)}
         />

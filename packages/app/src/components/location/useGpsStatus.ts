@@ -19,7 +19,7 @@ function describeProblem(icon: IconName, label: string, shortLabel = label): Gps
 
 export function useGpsStatus(): GpsStatus {
   const { t } = useTranslation();
-  const { formatAge, formatLength } = useFormatter();
+  const { formatAge, formatDistance } = useFormatter();
   const { fix, staleAgeMs } = useFix();
   const hasAccess = useAppStore(
     "location",
@@ -33,7 +33,7 @@ export function useGpsStatus(): GpsStatus {
   if (!hasAccess) return describeProblem("crosshairs-off", t("location.off"));
   if (!fix) return describeProblem("crosshairs", t("location.waiting"));
 
-  const { text, spoken } = formatLength(fix.accuracyM);
+  const { text, spoken } = formatDistance(fix.accuracyM);
   const isGood = fix.accuracyM <= MAX_FIX_ACCURACY_M;
   return {
     isGood,

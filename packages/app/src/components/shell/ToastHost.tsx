@@ -24,8 +24,14 @@ function ToastView({
   const slideIn = useSlideIn(-80);
   return (
     <View style={[styles.frame, { paddingTop: insets.top + SPACING.sm }]}>
-      <Animated.View style={[styles.toast, { backgroundColor: colors.text }, slideIn]}>
-        <Text variant="bodyStrong" color="page" style={styles.message}>
+      <Animated.View
+        style={[
+          styles.toast,
+          { backgroundColor: colors.toast, borderColor: colors.mutedText },
+          slideIn,
+        ]}
+      >
+        <Text variant="bodyStrong" color="onToast" style={styles.message}>
           {message.message}
         </Text>
         {message.renderCustomContent?.(message)}
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE.regular + 2 * SPACING.sm,
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
+    borderWidth: 1,
     borderRadius: RADIUS.panel,
     boxShadow: FLOATING_SHADOW,
   },

@@ -31,7 +31,7 @@ export function RenameTrackSheet({
       onClose={onClose}
     >
       <TrackNameField autoFocus control={control} onSubmit={() => void submitForm()} />
-      <Button label={t("common.save")} onPress={() => void submitForm()} />
+      <Button icon="check" label={t("common.save")} onPress={() => void submitForm()} />
     </FormSheet>
   );
 }

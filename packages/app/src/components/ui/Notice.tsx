@@ -8,6 +8,11 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const TONE_ICONS: Partial<Record<Tone, IconName>> = {
+  closure: "cancel",
+  dangerTint: "alert-circle",
+};
+
 interface NoticeProps {
   title: string;
   message?: string;
@@ -26,7 +31,7 @@ export function Notice({
   title,
   message,
   tone = "warningTint",
-  icon = "alert",
+  icon = TONE_ICONS[tone] ?? "alert",
   isAlert = false,
   isCompact = false,
   action,

@@ -74,8 +74,8 @@ export function ConfirmActionScreen(): ReactNode {
       title={t("common.appName")}
       footer={
         <ButtonRow>
-          <Button variant="secondary" label={t("common.cancel")} onPress={navigateBack} />
           <Button
+            icon={question.icon}
             label={question.confirmLabel}
             onPress={() => {
               // An action that has its own screen replaces this request.
@@ -83,6 +83,7 @@ export function ConfirmActionScreen(): ReactNode {
               void runExternalAction(services, action);
             }}
           />
+          <Button variant="secondary" label={t("common.cancel")} onPress={navigateBack} />
         </ButtonRow>
       }
     >

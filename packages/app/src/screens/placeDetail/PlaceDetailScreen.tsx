@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { GoButton } from "../../components/guidance/GoButton";
 import { PanelScreen, Screen } from "../../components/layout";
 import { OffsetCard } from "../../components/location/OffsetCard";
+import { PositionNotices } from "../../components/location/PositionNotices";
 import { CATEGORY_PINS, ESSENTIAL_PIN } from "../../components/map/mapPins";
 import { SpotMap } from "../../components/map/SpotMap";
 import { usePlacePosition } from "../../components/places/usePlacePosition";
@@ -55,6 +56,7 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
       }
     >
       <PlaceHeading place={place} />
+      <PositionNotices position={position} />
       <OffsetCard position={position}>
         <Statistic
           label={t("places.elevation")}

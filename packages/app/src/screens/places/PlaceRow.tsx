@@ -50,7 +50,7 @@ export const PlaceRow = memo(function PlaceRow({
       </Text>
       {place.closureId !== undefined && (
         <View style={styles.pill}>
-          <Pill tone="closure" label={t("places.closed")} />
+          <Pill tone="closure" icon="cancel" label={t("places.closed")} />
         </View>
       )}
     </DistanceRow>

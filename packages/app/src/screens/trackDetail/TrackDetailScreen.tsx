@@ -100,7 +100,7 @@ function TrackDetail({ track }: { track: ListedTrack }): ReactNode {
         )}
         {!bounds && (
           <Notice
-            icon="map-marker-off"
+            icon="map-marker-off-outline"
             title={t("tracks.detail.outsideTitle")}
             message={t("tracks.detail.outsideMessage")}
           />

@@ -107,7 +107,6 @@ function ImportError({
       <Notice
         isAlert
         tone="dangerTint"
-        icon="alert-circle"
         title={t(`tracks.import.errors.${code}.title`, { maxSizeMb: MAX_TRACK_FILE_SIZE_MB })}
         message={t(`tracks.import.errors.${code}.message`, { lineNumber: lineNumber ?? "" })}
       />
