@@ -1,6 +1,5 @@
 import { defineScreen, defineState } from "../support/defineScreenshots";
-
-const NORTH_OF_WILDERNESS = { lat: 33.045, lon: -115.115 };
+import { NORTH_OF_WILDERNESS } from "./positions";
 
 async function openGuidanceToCamp(app, simulator = {}) {
   await app.openApp({ hasSampleData: true, simulator: { headingDeg: 195, ...simulator } });

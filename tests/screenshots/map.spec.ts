@@ -1,7 +1,7 @@
 import { defineScreen, defineState } from "../support/defineScreenshots";
+import { NORTH_OF_WILDERNESS } from "./positions";
 
 const INSIDE_WILDERNESS = { lat: 32.992, lon: -115.135 };
-const NORTH_OF_WILDERNESS = { lat: 33.045, lon: -115.115 };
 const NEAR_BORDER = { lat: 32.72, lon: -114.9 };
 
 defineScreen("map", (app) => app.openApp({ hasSampleData: true }));

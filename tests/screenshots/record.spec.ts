@@ -1,12 +1,16 @@
 import { defineScreen, defineState } from "../support/defineScreenshots";
 
-async function recordRide(app, simulator = {}) {
+async function startRecording(app, simulator = {}) {
   await app.openApp({
     route: "/record",
     simulator: { backgroundLocation: "granted", ...simulator },
   });
   await app.pressButton("Start Recording");
   await app.expectText("Pause");
+}
+
+async function recordRide(app, simulator) {
+  await startRecording(app, simulator);
   await app.rideFor(280);
 }
 
@@ -34,7 +38,11 @@ defineState("record-start-refused", async (app) => {
   await app.pressButton("Start Recording");
 });
 
-defineScreen("record", (app) => recordRide(app));
+defineScreen("record", async (app) => {
+  await startRecording(app);
+  await app.page.evaluate(() => globalThis.slipface.startSampleRide());
+  await app.skipSeconds(280);
+});
 
 defineState("record-notifications-refused", (app) => recordRide(app, { notifications: "denied" }));
 

@@ -1,6 +1,5 @@
+import { HOUR_MS } from "@slipface/shared/units";
 import { defineScreen, defineState } from "../support/defineScreenshots";
-
-const HOUR_MS = 3_600_000;
 
 async function openWeather(app, options = {}) {
   await app.openApp({ route: "/weather", ...options });
@@ -56,8 +55,11 @@ defineState("weather-no-days-left", (app) => openAfterHoursOffline(app, 10 * 24)
 defineState("weather-nothing-saved", (app) => openWeather(app, { simulator: { isOnline: false } }));
 
 defineState("weather-loading", async (app) => {
-  // The handler never answers, so the request stays in flight.
-  await app.page.route(/\/weather\?lat=/, () => {});
-  await openWeather(app, { simulator: { usesLocalApi: true } });
+  await openWeather(app, { simulator: { isOnline: false } });
+  // A pending HTTP request would delay the capture until its timeout had ended the loading state.
+  await app.page.evaluate(() => {
+    globalThis.slipface.services.devices.weather.source.fetchWeather = () => new Promise(() => {});
+  });
+  await app.pressButton("Try again");
   await app.expectText("Getting the forecast");
 });
