@@ -4,8 +4,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { Fragment, type ComponentType, type ReactNode } from "react";
 import { AppRoot } from "./AppRoot";
 import type { AppDependencies } from "./providers/AppContext";
-
-const routeContext = require.context("../app");
+import { routeContext } from "./routeContext";
 
 /** Renders the route tree with what an entry point passes in. `Wrapper` encloses the whole interface. */
 export function registerApp(
