@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import type { PixelWindow } from "../grid/pixelWindow";
+import { readFirstBand } from "./readFirstBand";
 import { readTiff } from "./tiff";
 import type { Raster, RasterBlock } from "./types";
 
@@ -35,24 +36,31 @@ async function decodePhotograph({
   });
 }
 
+/** Converts each sample in `band` to a value within `validRange`, or else to NaN. */
+function convertSamples(
+  band: Float32Array,
+  nodataSample: number,
+  { scale, offset }: Raster["sampleConversion"],
+  validRange: { min: number; max: number },
+): void {
+  const { min, max } = validRange;
+  for (let index = 0; index < band.length; index++) {
+    const sample = band[index] ?? NaN;
+    const value = sample * scale + offset;
+    band[index] = sample !== nodataSample && value >= min && value <= max ? value : Number.NaN;
+  }
+}
+
 /** Returns the bands of a block in the unit of the raster's kind, with NaN for missing pixels. */
 export async function decodeBlock(
   { kind, sampleConversion }: Pick<Raster, "kind" | "sampleConversion">,
   block: BlockFile,
 ): Promise<Float32Array[]> {
   if (kind === "photograph") return decodePhotograph(block);
-  const { min, max } = VALID_RANGES[kind];
   return readTiff(block.filePath, async (image) => {
-    const window = listEdges(block.fileWindow);
-    const band = new Float32Array(
-      await image.readRasters({ window, samples: [0], interleave: true }),
-    );
+    const band = await readFirstBand(image, block.fileWindow);
     const nodataSample = Math.fround(image.getGDALNoData() ?? NaN);
-    for (let index = 0; index < band.length; index++) {
-      const sample = band[index] ?? NaN;
-      const value = sample * sampleConversion.scale + sampleConversion.offset;
-      band[index] = sample !== nodataSample && value >= min && value <= max ? value : Number.NaN;
-    }
+    convertSamples(band, nodataSample, sampleConversion, VALID_RANGES[kind]);
     return [band];
   });
 }

@@ -1,6 +1,7 @@
 import { addDecoder, BaseDecoder, fromFile, type GeoTIFFImage } from "geotiff";
 import { stat } from "node:fs/promises";
-import { inflateSync } from "node:zlib";
+import { constants, inflateSync } from "node:zlib";
+import { releaseBuffer } from "../grid/releaseBuffer";
 
 const DEFLATE_COMPRESSION_CODES = [8, 32946];
 const MAX_STRIP_SIZE_MB = 100;
@@ -8,7 +9,14 @@ const MAX_STRIP_SIZE_MB = 100;
 /** Replaces the JavaScript inflate of geotiff.js with the faster native one. */
 class ZlibDecoder extends BaseDecoder {
   override decodeBlock(buffer: ArrayBufferLike): ArrayBufferLike {
-    return new Uint8Array(inflateSync(new Uint8Array(buffer))).buffer;
+    // An output chunk that is larger than a Float32 tile leaves no intermediate chunks to collect.
+    const { tileWidth, tileHeight } = this.parameters;
+    const tileSizeBytes = tileWidth * tileHeight * Float32Array.BYTES_PER_ELEMENT;
+    const chunkSize = Math.min(tileSizeBytes, MAX_STRIP_SIZE_MB * 1e6) + constants.Z_DEFAULT_CHUNK;
+    const inflated = inflateSync(new Uint8Array(buffer), { chunkSize });
+    const tile = new Uint8Array(inflated);
+    releaseBuffer(inflated.buffer);
+    return tile.buffer;
   }
 }
 addDecoder(DEFLATE_COMPRESSION_CODES, () => Promise.resolve(ZlibDecoder));

@@ -2,6 +2,7 @@ import { wrapError } from "../errors";
 import { allocateValues, runInArena } from "../grid/arena";
 import { hasValidValue } from "../grid/missingValues";
 import { copyOverlap, getCellWindow, type Cell } from "../grid/pixelWindow";
+import { releaseBuffer } from "../grid/releaseBuffer";
 import { decodeBlock } from "../sources/decodeBlock";
 import type { Raster, RasterBlock } from "../sources/types";
 import { CHUNK_SIZE_PX, listBands, readWindow, writeChunk, type Pyramid } from "./pyramid";
@@ -33,6 +34,7 @@ export async function importBlock({ raster, block, pyramid }: ImportBlockTask): 
       hasValidPixel ||= hasValidValue(values);
     }
   }
+  for (const { buffer } of [...bands, values]) releaseBuffer(buffer);
   return hasValidPixel;
 }
 

@@ -6,6 +6,7 @@ import { runInArena } from "../grid/arena";
 import { lerp, smoothstep } from "../grid/interpolation";
 import { projectBounds } from "../grid/mercator";
 import { getCellWindow, intersectWindows, type PixelWindow } from "../grid/pixelWindow";
+import { releaseBuffer } from "../grid/releaseBuffer";
 import { getWorldGrid, getWorldWindow, TILE_SIZE_PX, type Tile } from "../grid/tileGrid";
 import { BACKGROUND_COLOR } from "../shading/palette";
 import { shadeTerrain } from "../shading/shadeTerrain";
@@ -63,8 +64,14 @@ function fadeEdges(
   }
 }
 
-/** Shades the part of a tile that is inside the bounds, and fills the rest with the background. */
-function renderTile({ pyramids, bounds, tile }: TileTask): Sharp {
+/**
+ * Shades the part of a tile that is inside the bounds, and fills the rest with the background.
+ * Passes that image to `encodeImage`, then releases its pixels.
+ */
+async function renderTile<Result>(
+  { pyramids, bounds, tile }: TileTask,
+  encodeImage: (image: Sharp) => Promise<Result>,
+): Promise<Result> {
   const tileWindow = getCellWindow(tile, TILE_SIZE_PX);
   const boundsWindow = getWorldWindow(projectBounds(bounds), tile.zoom);
   const window = intersectWindows(tileWindow, boundsWindow) ?? tileWindow;
@@ -74,13 +81,16 @@ function renderTile({ pyramids, bounds, tile }: TileTask): Sharp {
   const { width, height } = window;
   const left = window.left - tileWindow.left;
   const top = window.top - tileWindow.top;
-  return sharp(pixels, { raw: { width, height, channels: 3 } }).extend({
+  const image = sharp(pixels, { raw: { width, height, channels: 3 } }).extend({
     left,
     top,
     right: TILE_SIZE_PX - left - width,
     bottom: TILE_SIZE_PX - top - height,
     background: { r: BACKGROUND_COLOR.red, g: BACKGROUND_COLOR.green, b: BACKGROUND_COLOR.blue },
   });
+  const result = await encodeImage(image);
+  releaseBuffer(pixels.buffer);
+  return result;
 }
 
 /** Writes `{z}/{x}/{y}.jpg` and returns its size in bytes. */
@@ -88,17 +98,16 @@ export async function writeTile(task: WriteTileTask): Promise<number> {
   const { zoom, column, row } = task.tile;
   const directory = path.join(task.outputDirectory, String(zoom), String(column));
   await mkdir(directory, { recursive: true });
-  const { size } = await renderTile(task)
-    .jpeg(task.encoding)
-    .toFile(path.join(directory, `${row}.jpg`));
+  const { size } = await renderTile(task, (image) =>
+    image.jpeg(task.encoding).toFile(path.join(directory, `${row}.jpg`)),
+  );
   return size;
 }
 
 /** Returns the tile's size in bytes under each of `encodings`. */
 export async function measureTile(task: MeasureTileTask): Promise<number[]> {
-  const image = renderTile(task);
-  const files = await Promise.all(
-    task.encodings.map((encoding) => image.clone().jpeg(encoding).toBuffer()),
+  const files = await renderTile(task, (image) =>
+    Promise.all(task.encodings.map((encoding) => image.clone().jpeg(encoding).toBuffer())),
   );
   return files.map((file) => file.length);
 }

@@ -14,6 +14,8 @@ export function createWorkerPool(): WorkerPool {
     name: "writeTile",
     minThreads: WORKER_COUNT,
     maxThreads: WORKER_COUNT,
+    // Without a limit, V8 keeps enlarging the young generation of each worker during a long run.
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
     // geotiff.js imports web-worker, which throws in a thread that has no workerData.
     workerData: {},
   });
