@@ -30,6 +30,8 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   return {
     ...config,
+    // Checkouts share Metro's cache, and a DOM component's output holds its absolute path.
+    cacheVersion: __dirname,
     // Outside these directories Metro reads files on demand, and does not notice new ones.
     watchFolders: [path.join(__dirname, "../..")],
     resolver: { ...config.resolver, sourceExts: [...config.resolver.sourceExts, "sql"] },
