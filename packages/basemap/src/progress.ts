@@ -1,5 +1,4 @@
 import { Presets, SingleBar } from "cli-progress";
-import pLimit from "p-limit";
 
 export interface ProgressStage {
   increment(): void;
@@ -54,15 +53,20 @@ export async function runStage<Input, Result>(
   const stage = progress.startStage(label, inputs.length);
   const results: Result[] = [];
   const errors: unknown[] = [];
-  await pLimit(concurrency).map(inputs, async (input, index) => {
-    if (errors.length > 0) return;
-    try {
-      results[index] = await processInput(input);
-      stage.increment();
-    } catch (error) {
-      errors.push(error);
+  // The loops share one iterator, so that a large stage does not hold a promise for each input.
+  const pendingEntries = inputs.entries();
+  async function processPendingInputs(): Promise<void> {
+    for (const [index, input] of pendingEntries) {
+      if (errors.length > 0) return;
+      try {
+        results[index] = await processInput(input);
+        stage.increment();
+      } catch (error) {
+        errors.push(error);
+      }
     }
-  });
+  }
+  await Promise.all(Array.from({ length: concurrency }, processPendingInputs));
   stage.stop();
   if (errors.length > 0) throw errors[0];
   return results;

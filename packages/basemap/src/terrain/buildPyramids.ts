@@ -25,24 +25,21 @@ function createPyramid(
   };
 }
 
-function listOverviewChunks(raster: Raster, level: number): Cell[] {
-  const chunks = raster.blocks
-    .flatMap((block) => block.chunks)
-    .map(({ column, row }) => ({ column: column >> level, row: row >> level }));
+/** Lists the chunks of the next coarser level that cover `childChunks`. */
+function listParentChunks(childChunks: readonly Cell[]): Cell[] {
+  const chunks = childChunks.map(({ column, row }) => ({ column: column >> 1, row: row >> 1 }));
   return [...new Map(chunks.map((chunk) => [`${chunk.column},${chunk.row}`, chunk])).values()];
 }
 
 async function writeOverviews(raster: Raster, pyramid: Pyramid, tasks: TaskRunner): Promise<void> {
+  let chunks = raster.blocks.flatMap((block) => block.chunks);
   for (let level = 1; level < pyramid.levelCount; level++) {
-    await runStage(
-      listOverviewChunks(raster, level),
-      (chunk) => tasks.writeOverviewChunk({ pyramid, level, chunk }),
-      {
-        label: `Overview ${level}`,
-        concurrency: TASK_CONCURRENCY,
-        progress: SILENT_PROGRESS,
-      },
-    );
+    chunks = listParentChunks(chunks);
+    await runStage(chunks, (chunk) => tasks.writeOverviewChunk({ pyramid, level, chunk }), {
+      label: `Overview ${level}`,
+      concurrency: TASK_CONCURRENCY,
+      progress: SILENT_PROGRESS,
+    });
   }
 }
 
