@@ -347,7 +347,7 @@ describe("Place Detail", () => {
   test("an unknown id offers the list", async () => {
     const app = await openRoute("/place/unknown");
 
-    await app.pressButton("Browse places");
+    await app.pressButton("Open Places");
 
     expect(app.getPathname()).toBe("/places");
   });

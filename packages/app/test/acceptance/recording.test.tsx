@@ -228,7 +228,7 @@ describe("Save sheet", () => {
 
     await app.pressButton("Discard");
     expect(listStoredTimes(phone)).toHaveLength(FIXES.length);
-    await app.pressButton("Discard Ride");
+    await app.pressButton("Discard ride");
 
     expect(listStoredTimes(phone)).toEqual([]);
     expect(screen.getByRole("button", { name: "Start Recording" })).toBeVisible();

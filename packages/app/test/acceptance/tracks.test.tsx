@@ -104,7 +104,7 @@ describe("Track Detail", () => {
   test("says that a track is outside the map", async () => {
     await renderWithTracks("/track/track-1", [buildTrack({ start: { lat: 35.68, lon: -116.22 } })]);
 
-    expect(await screen.findByText("Outside the dunes map")).toBeOnTheScreen();
+    expect(await screen.findByText("This track is outside the map")).toBeOnTheScreen();
   });
 
   test("renames a track", async () => {

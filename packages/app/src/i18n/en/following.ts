@@ -1,5 +1,5 @@
 export const following = {
-  title: "Track Follow",
+  title: "Follow a track",
   direction: { forward: "Following", reverse: "Following in reverse" },
   draftName: { forward: "Ride in progress", reverse: "Back To Start" },
   remaining: "Remaining",

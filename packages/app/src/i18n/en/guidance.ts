@@ -9,8 +9,8 @@ export const guidance = {
   arrow: "Arrow pointing to {{hour}} o'clock",
   arrowNorthUp: "Arrow pointing {{direction}}, north is up",
   heading: {
-    course: "Heading from GPS",
-    compass: "Heading from compass",
+    course: "GPS heading",
+    compass: "Compass heading",
     lastCourse: "Last heading; move to update",
     none: "No heading; north is up",
   },

@@ -43,6 +43,6 @@ export const places = {
     header: "Place",
     title: "Place not found",
     message: "It may have been renamed or removed in an update.",
-    action: "Browse places",
+    action: "Open Places",
   },
 } as const;

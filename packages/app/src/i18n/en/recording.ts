@@ -42,7 +42,7 @@ export const recording = {
   discardDialog: {
     title: "Discard this ride?",
     message: "Its {{distance}} track will be deleted. This can't be undone.",
-    confirm: "Discard Ride",
+    confirm: "Discard ride",
   },
   recovery: {
     title: "Your ride was recovered",

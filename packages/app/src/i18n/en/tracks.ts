@@ -41,10 +41,10 @@ export const tracks = {
     finish: "Finish",
     followForward: "Follow forward",
     followReverse: "Follow reverse",
-    outsideTitle: "Outside the dunes map",
+    outsideTitle: "This track is outside the map",
     outsideMessage: "You can follow this track, but there is no terrain to show under it.",
     closureTitle: "This track enters a closed area",
-    missingTitle: "This track is gone",
+    missingTitle: "Track not found",
     missingMessage: "It may have been deleted from this phone.",
   },
   export: {
