@@ -21,7 +21,7 @@ import {
 const POSE: CameraPose = { center: ORIGIN, zoom: 13, headingDeg: 0 };
 
 function createLayout(
-  { pins = [], closures = [], roads = [] }: Partial<MapViewProps>,
+  { pins = [], closures = [], roads = [], controlRectangles }: Partial<MapViewProps>,
   pose = POSE,
   viewport = VIEWPORT,
 ) {
@@ -29,6 +29,7 @@ function createLayout(
     queryPins: indexPins(pins),
     closures: closures.map((closure) => projectClosure(closure, "Closed to vehicles")),
     roads: roads.map(projectRoad),
+    controlRectangles,
   };
   return layOutMarkers(sources, pose, viewport);
 }
@@ -117,6 +118,28 @@ describe("pins", () => {
 
   test("does not label a pin without an icon", () => {
     expect(createLayout({ pins: [buildPin("Start", ORIGIN, { icon: null })] }).labels).toEqual([]);
+  });
+});
+
+describe("controls", () => {
+  const lowerHalf = {
+    left: 0,
+    top: VIEWPORT.height / 2,
+    right: VIEWPORT.width,
+    bottom: VIEWPORT.height,
+  };
+  const pins = [buildPin("Wash 1", ORIGIN)];
+
+  test("moves a pin's label above it when a control covers the space below", () => {
+    const { labels } = createLayout({ pins, controlRectangles: [lowerHalf] });
+
+    expect(labels[0]?.offsetY).toBeLessThan(0);
+  });
+
+  test("omits a label when a control covers all of its positions", () => {
+    const { labels } = createLayout({ pins, controlRectangles: [{ ...lowerHalf, top: 0 }] });
+
+    expect(labels).toEqual([]);
   });
 });
 
