@@ -2,7 +2,7 @@ import { buildSharePath } from "@slipface/shared/shareLinks";
 import { defineScreen, defineState } from "../support/defineScreenshots";
 
 async function openSpot(app, overrides = {}) {
-  const spot = { name: "Dani’s camp", lat: 32.968, lon: -115.118, ...overrides };
+  const spot = { name: "Saturday camp", lat: 32.968, lon: -115.118, ...overrides };
   await app.openApp({ route: buildSharePath(spot), hasSampleData: true });
   await app.expectText("Shared spot");
 }

@@ -214,7 +214,7 @@ describe("the Weather tab", () => {
 
     await app.pressButton("Refresh, Updated just now");
 
-    expect(await screen.findByText("Couldn’t update the weather")).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't update the weather")).toBeOnTheScreen();
   });
 });
 

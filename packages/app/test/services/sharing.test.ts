@@ -22,7 +22,7 @@ test("reports a share sheet that fails to open", async () => {
 
   await shareSpot(services, SPOT);
 
-  expect(services.stores.session.getState().pendingToast.message).toMatch(/^Sharing didn’t open/);
+  expect(services.stores.session.getState().pendingToast.message).toMatch(/^Sharing didn't open/);
 });
 
 test("shortens a long name without splitting an emoji, and keeps it whole in the note", async () => {

@@ -9,7 +9,7 @@ import { createTestPhone } from "../support/testPhone";
 
 const WAYPOINTS = [
   { name: "Waypoint 10", note: "", ...offsetPosition(OPEN_DUNES, 200, 0) },
-  { name: "José’s bowl", note: "Lost a flag 🚩", ...offsetPosition(OPEN_DUNES, 300, 0) },
+  { name: "Piñata’s bowl", note: "Lost a flag 🚩", ...offsetPosition(OPEN_DUNES, 300, 0) },
   { name: "Waypoint 2", note: "", ...offsetPosition(OPEN_DUNES, 100, 0) },
 ];
 
@@ -19,23 +19,23 @@ function listNames(waypoints) {
 
 describe("sortWaypoints", () => {
   test.each([
-    ["newest", ["Waypoint 10", "José’s bowl", "Waypoint 2"]],
-    ["nearest", ["Waypoint 2", "Waypoint 10", "José’s bowl"]],
-    ["name", ["José’s bowl", "Waypoint 2", "Waypoint 10"]],
+    ["newest", ["Waypoint 10", "Piñata’s bowl", "Waypoint 2"]],
+    ["nearest", ["Waypoint 2", "Waypoint 10", "Piñata’s bowl"]],
+    ["name", ["Piñata’s bowl", "Waypoint 2", "Waypoint 10"]],
   ])("sorts by %s", (order, expectedNames) => {
     expect(listNames(sortWaypoints(WAYPOINTS, order, OPEN_DUNES))).toEqual(expectedNames);
   });
 
   test("sorts by name when nearest has no origin", () => {
-    expect(sortWaypoints(WAYPOINTS, "nearest", null)[0].name).toBe("José’s bowl");
+    expect(sortWaypoints(WAYPOINTS, "nearest", null)[0].name).toBe("Piñata’s bowl");
   });
 });
 
 describe("filterWaypoints", () => {
   test.each([
-    ["JOSES", "José’s bowl"],
-    ["flag bowl", "José’s bowl"],
-    ["🚩", "José’s bowl"],
+    ["PINATAS", "Piñata’s bowl"],
+    ["flag bowl", "Piñata’s bowl"],
+    ["🚩", "Piñata’s bowl"],
     ["waypoint2", "Waypoint 2"],
   ])("%j matches only %s", (query, expectedName) => {
     expect(listNames(filterWaypoints(WAYPOINTS, query))).toEqual([expectedName]);

@@ -98,7 +98,7 @@ test("reports a failure to a rider who asks for a refresh during an automatic on
   await Promise.all([refreshWeather(services), requestWeatherRefresh(services)]);
 
   expect(services.stores.session.getState().pendingToast).toMatchObject({
-    message: "Couldn’t update the weather",
+    message: "Couldn't update the weather",
   });
 });
 

@@ -1,10 +1,10 @@
 export const weather = {
   updated: "Updated {{age}}",
   refresh: "Refresh, {{status}}",
-  refreshFailed: "Couldn’t update the weather",
+  refreshFailed: "Couldn't update the weather",
   loading: "Getting the forecast",
   emptyTitle: "No forecast saved yet; open once with signal",
-  emptyMessage: "After that, the forecast stays on this phone for when you’re in the dunes.",
+  emptyMessage: "After that, the forecast stays on this phone for when you're in the dunes.",
   tryAgain: "Try again",
   staleTitle: "Stale forecast",
   staleMessage: "More than a day old. It updates when you have signal.",
@@ -54,6 +54,6 @@ export const weather = {
     none: "No active weather alerts",
     noneSaved: "No saved alerts. Newer ones may be missing.",
     unavailableTitle: "Alerts unavailable",
-    unavailableMessage: "The weather service didn’t answer. There may be warnings.",
+    unavailableMessage: "The weather service didn't answer. There may be warnings.",
   },
 } as const;
