@@ -166,7 +166,13 @@ test.describe("with a Google Maps key", () => {
   });
 });
 
-for (const name of ["<b>Camp</b>", `Bob's "spot"`, "A&amp;B & #2", "🏜️ 50% + 1", "</script><i>"]) {
+for (const name of [
+  "<b>Camp</b>",
+  `Today's "spot"`,
+  "A&amp;B & #2",
+  "🏜️ 50% + 1",
+  "</script><i>",
+]) {
   test(`shows the name ${name} as typed`, async ({ page }) => {
     await page.goto(buildShareLink(api.baseUrl, { ...SPOT, name }));
 

@@ -114,11 +114,11 @@ describe("lifecycle", () => {
   test("starts again for a new target", async () => {
     const phone = await createGuidingPhone();
 
-    await startGuidance(phone.services, { ...CAMP_POSITION, type: "spot", name: "Dave's truck" });
+    await startGuidance(phone.services, { ...CAMP_POSITION, type: "spot", name: "Today's truck" });
     await flushPromises();
 
     expect(getSurface(phone).start).toHaveBeenLastCalledWith(
-      expect.objectContaining({ title: "Dave's truck" }),
+      expect.objectContaining({ title: "Today's truck" }),
     );
   });
 

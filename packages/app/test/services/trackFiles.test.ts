@@ -8,7 +8,7 @@ import { OPEN_DUNES, START_TIME_MS } from "../support/positions";
 import { createTestPhone, getToastMessage } from "../support/testPhone";
 import { buildTrack, getTracks, ROUTE_GPX, saveTracks } from "../support/tracks";
 
-const WAYPOINT_FIELDS = { name: "Tom & Jo <3 🌵", note: "Shade\nat noon", color: "teal" };
+const WAYPOINT_FIELDS = { name: "Ice & Go <3 🌵", note: "Shade\nat noon", color: "teal" };
 const NOTHING_ADDED = {
   addedTrackIds: [],
   addedWaypointCount: 0,

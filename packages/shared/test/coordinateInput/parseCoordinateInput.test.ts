@@ -62,7 +62,7 @@ test.each([
   "https://maps.apple.com/place?coordinate=32.99,-115.07",
   "Wash 6\n32.99000, -115.07000",
   "Stuck at 32.990,-115.070, bring a strap 🙏",
-  "I'm OK https://messenger.example/abc (32.9900, -115.0700) - Joe",
+  "I'm OK https://messenger.example/abc (32.9900, -115.0700) - see you",
 ])("parses %j", (text) => {
   expect(parseText(text)).toMatchObject({
     position: EXPECTED_POSITION,

@@ -35,12 +35,17 @@ test("puts plain coordinates beside the link in the message", () => {
   );
 });
 
-test.each(["<b>Camp</b>", `Bob's "spot"`, "A&lat=1 #2", "50% + 1", "%41", "🏜️ Camp", "</script>"])(
-  "round-trips the name %s",
-  (name) => {
-    expect(parseOwnLink(name)).toEqual({ success: true, data: { ...SPOT, name } });
-  },
-);
+test.each([
+  "<b>Camp</b>",
+  `Today's "spot"`,
+  "A&lat=1 #2",
+  "50% + 1",
+  "%41",
+  "🏜️ Camp",
+  "</script>",
+])("round-trips the name %s", (name) => {
+  expect(parseOwnLink(name)).toEqual({ success: true, data: { ...SPOT, name } });
+});
 
 test("round-trips any trimmed name", () => {
   const names = fc

@@ -130,8 +130,8 @@ describe("tracks and routes", () => {
 
 describe("waypoints", () => {
   test.each([
-    ["Tom &amp; Jo &lt;3 &#x1F335;", "Tom & Jo <3 🌵"],
-    ["Tom & Jo", "Tom & Jo"],
+    ["Ice &amp; Go &lt;3 &#x1F335;", "Ice & Go <3 🌵"],
+    ["Ice & Go", "Ice & Go"],
     ["\n  <![CDATA[A &amp; <B>]]>\n", "A &amp; <B>"],
     ["Big\r\n    <!-- comment -->bowl", "Big bowl"],
     ["Can\u0303on", "Ca\u00f1on"],
