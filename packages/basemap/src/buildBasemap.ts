@@ -68,9 +68,9 @@ export async function buildBasemap(
       concurrency: PICTURE_CONCURRENCY,
       progress,
     });
-    output.publish();
+    output.publishTiles();
     return summary;
   } finally {
-    output.remove();
+    output.removeWorkDirectory();
   }
 }

@@ -10,8 +10,8 @@ export interface StagedOutput {
   tileDirectory: string;
   scratchDirectory: string;
   /** Replaces the output directory with `tileDirectory`. */
-  publish(): void;
-  remove(): void;
+  publishTiles(): void;
+  removeWorkDirectory(): void;
 }
 
 function assertReplaceable(outputDirectory: string): void {
@@ -25,22 +25,22 @@ function assertReplaceable(outputDirectory: string): void {
   }
 }
 
-/** Prepares to build a basemap. `outputDirectory` keeps its contents until `publish`. */
+/** Prepares to build a basemap. `outputDirectory` keeps its contents until `publishTiles`. */
 export function stageOutput(outputDirectory: string): StagedOutput {
   const targetDirectory = path.resolve(outputDirectory);
   const workDirectory = `${targetDirectory}.partial`;
   const tileDirectory = path.join(workDirectory, "tiles");
   const previousDirectory = path.join(workDirectory, "previous");
 
-  function remove(): void {
-    // A run that ended between the two renames of `publish` left the earlier basemap here.
+  function removeWorkDirectory(): void {
+    // A run that ended between the two renames of `publishTiles` left the earlier basemap here.
     if (existsSync(previousDirectory) && !existsSync(targetDirectory)) {
       renameSync(previousDirectory, targetDirectory);
     }
     rmSync(workDirectory, { recursive: true, force: true });
   }
 
-  function publish(): void {
+  function publishTiles(): void {
     assertReplaceable(targetDirectory);
     if (existsSync(targetDirectory)) renameSync(targetDirectory, previousDirectory);
     renameSync(tileDirectory, targetDirectory);
@@ -48,10 +48,15 @@ export function stageOutput(outputDirectory: string): StagedOutput {
 
   try {
     assertReplaceable(targetDirectory);
-    remove();
+    removeWorkDirectory();
     mkdirSync(tileDirectory, { recursive: true });
   } catch (error) {
     throw wrapError(`--output ${outputDirectory}`, error);
   }
-  return { tileDirectory, scratchDirectory: path.join(workDirectory, "pyramids"), publish, remove };
+  return {
+    tileDirectory,
+    scratchDirectory: path.join(workDirectory, "pyramids"),
+    publishTiles,
+    removeWorkDirectory,
+  };
 }

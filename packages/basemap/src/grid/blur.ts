@@ -1,5 +1,5 @@
 import { allocateValues } from "./arena";
-import { clamp } from "./interpolation";
+import { clampValue } from "./interpolation";
 
 function blurRows(
   values: Float32Array,
@@ -12,7 +12,7 @@ function blurRows(
     const last = first + width - 1;
     let sum = 0;
     for (let offset = -radiusPx; offset <= radiusPx; offset++) {
-      sum += values[clamp(first + offset, first, last)] ?? 0;
+      sum += values[clampValue(first + offset, first, last)] ?? 0;
     }
     for (let index = first; index <= last; index++) {
       blurred[index] = sum * scale;
@@ -34,7 +34,7 @@ function blurColumns(
   // One running sum for each column keeps the reads in memory order.
   const sums = new Float64Array(width);
   for (let row = -radiusPx; row < radiusPx; row++) {
-    const start = clamp(row, 0, lastRow) * width;
+    const start = clampValue(row, 0, lastRow) * width;
     for (let column = 0; column < width; column++) {
       sums[column] = (sums[column] ?? 0) + (values[start + column] ?? 0);
     }

@@ -1,6 +1,6 @@
 import { computeDistanceM, type LatLon } from "@slipface/shared/geo";
 import proj4 from "proj4";
-import { lerp } from "./interpolation";
+import { interpolateValue } from "./interpolation";
 import type { MercatorExtent, MercatorPoint } from "./mercator";
 import type { PixelWindow } from "./pixelWindow";
 
@@ -52,8 +52,8 @@ export function transformExtent(
     { length: EXTENT_SUBDIVISION_COUNT + 1 },
     (_, index) => index / EXTENT_SUBDIVISION_COUNT,
   );
-  const xs = fractions.map((fraction) => lerp(extent.minX, extent.maxX, fraction));
-  const ys = fractions.map((fraction) => lerp(extent.minY, extent.maxY, fraction));
+  const xs = fractions.map((fraction) => interpolateValue(extent.minX, extent.maxX, fraction));
+  const ys = fractions.map((fraction) => interpolateValue(extent.minY, extent.maxY, fraction));
   const pixels = xs.flatMap((x) => ys.map((y) => transformPoint({ x, y })));
   const columns = pixels.map(({ column }) => column);
   const rows = pixels.map(({ row }) => row);

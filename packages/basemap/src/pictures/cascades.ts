@@ -1,5 +1,5 @@
 import { blurGrid } from "../grid/blur";
-import { clamp, lerp } from "../grid/interpolation";
+import { clampValue, interpolateValue } from "../grid/interpolation";
 import type { GroundColors, TerrainReader } from "../terrain/types";
 import {
   computeColumn,
@@ -39,7 +39,7 @@ export interface Cascade {
 function computeAmbientFactors(heightsM: Float32Array, grid: LocalGrid): Float32Array {
   const radiusM = OCCLUSION_RADIUS_CELLS * grid.cellSizeM;
   return blurGrid(heightsM, grid.size, OCCLUSION_RADIUS_CELLS).map((meanHeightM, index) =>
-    clamp(1 + ((heightsM[index] ?? 0) - meanHeightM) / radiusM, 0.6, 1.3),
+    clampValue(1 + ((heightsM[index] ?? 0) - meanHeightM) / radiusM, 0.6, 1.3),
   );
 }
 
@@ -109,9 +109,9 @@ export function sampleGrid(values: Float32Array, grid: LocalGrid, point: LocalPo
   const northRow = Math.floor(row);
   const north = northRow * grid.size + westColumn;
   const south = north + grid.size;
-  return lerp(
-    lerp(values[north] ?? 0, values[north + 1] ?? 0, column - westColumn),
-    lerp(values[south] ?? 0, values[south + 1] ?? 0, column - westColumn),
+  return interpolateValue(
+    interpolateValue(values[north] ?? 0, values[north + 1] ?? 0, column - westColumn),
+    interpolateValue(values[south] ?? 0, values[south + 1] ?? 0, column - westColumn),
     row - northRow,
   );
 }

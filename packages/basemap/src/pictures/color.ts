@@ -1,4 +1,4 @@
-import { lerp } from "../grid/interpolation";
+import { interpolateValue } from "../grid/interpolation";
 import type { LinearColor } from "./types";
 
 // A gamma of 2 is near enough to sRGB for lighting, and costs one multiplication or square root.
@@ -22,8 +22,8 @@ export function decodeColor(red: number, green: number, blue: number): LinearCol
 
 export function mixColors(start: LinearColor, end: LinearColor, fraction: number): LinearColor {
   return {
-    red: lerp(start.red, end.red, fraction),
-    green: lerp(start.green, end.green, fraction),
-    blue: lerp(start.blue, end.blue, fraction),
+    red: interpolateValue(start.red, end.red, fraction),
+    green: interpolateValue(start.green, end.green, fraction),
+    blue: interpolateValue(start.blue, end.blue, fraction),
   };
 }

@@ -1,6 +1,6 @@
 import alea from "alea";
 import { computeRotationDeg, normalizeDegrees, type LatLon } from "@slipface/shared/geo";
-import { lerp, smoothstep } from "../grid/interpolation";
+import { interpolateValue, computeSmoothstep } from "../grid/interpolation";
 import type { TerrainReader } from "../terrain/types";
 import { findSubject, type Subject } from "./findSubject";
 import { AFTERNOON, MORNING, SUNRISE, SUNSET } from "./lighting";
@@ -69,15 +69,19 @@ function selectSunAzimuthDeg(lighting: Lighting, headingDeg: number, angleDeg: n
 
 function generateCamera(framing: Framing, subject: Subject, getRandom: () => number): Camera {
   // A distant subject gets a longer lens, and the origin moves toward the bottom of the picture.
-  const remoteness = smoothstep(0.1, 0.6, subject.distanceM / framing.searchRadiusM);
-  const zoom = lerp(1, framing.maxZoom, remoteness * lerp(0.45, 1, getRandom()));
-  const baseDistanceM = framing.distanceM * lerp(0.85, 1.15, getRandom());
+  const remoteness = computeSmoothstep(0.1, 0.6, subject.distanceM / framing.searchRadiusM);
+  const zoom = interpolateValue(
+    1,
+    framing.maxZoom,
+    remoteness * interpolateValue(0.45, 1, getRandom()),
+  );
+  const baseDistanceM = framing.distanceM * interpolateValue(0.85, 1.15, getRandom());
   return {
     headingDeg: subject.bearingDeg,
     distanceM: baseDistanceM * zoom,
-    heightM: baseDistanceM * lerp(framing.heightRatio, REMOTE_HEIGHT_RATIO, remoteness),
+    heightM: baseDistanceM * interpolateValue(framing.heightRatio, REMOTE_HEIGHT_RATIO, remoteness),
     focalRatio: MIN_FOCAL_RATIO * zoom,
-    horizonRatio: framing.horizonRatio * lerp(0.8, 1.2, getRandom()),
+    horizonRatio: framing.horizonRatio * interpolateValue(0.8, 1.2, getRandom()),
   };
 }
 
@@ -91,7 +95,7 @@ export function composeView(terrain: TerrainReader, origin: LatLon, seed: string
   const subject = findSubject(terrain, origin, framing.searchRadiusM);
   const lighting = selectLighting(subject, getRandom);
   const camera = generateCamera(framing, subject, getRandom);
-  const cloudCover = lerp(0.35, 1, getRandom());
+  const cloudCover = interpolateValue(0.35, 1, getRandom());
 
   const candidates = HEADING_OFFSETS_DEG.map((offsetDeg) => {
     const headingDeg = normalizeDegrees(camera.headingDeg + offsetDeg);
@@ -99,7 +103,11 @@ export function composeView(terrain: TerrainReader, origin: LatLon, seed: string
       origin,
       camera: { ...camera, headingDeg },
       lighting,
-      sunAzimuthDeg: selectSunAzimuthDeg(lighting, headingDeg, lerp(50, 110, getRandom())),
+      sunAzimuthDeg: selectSunAzimuthDeg(
+        lighting,
+        headingDeg,
+        interpolateValue(50, 110, getRandom()),
+      ),
       verticalExaggeration: framing.verticalExaggeration,
       cloudCover,
       hasMarker: framing === OVERVIEW,

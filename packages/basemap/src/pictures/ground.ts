@@ -1,5 +1,5 @@
 import type { Road } from "@slipface/catalog";
-import { smoothstep } from "../grid/interpolation";
+import { computeSmoothstep } from "../grid/interpolation";
 import { sampleGrid, type Cascade } from "./cascades";
 import { decodeColor, mixColors } from "./color";
 import { createGroundTexture } from "./groundTexture";
@@ -47,15 +47,19 @@ export function createGroundShader(view: View, roads: readonly Road[]): GroundSh
       colors.photographWeights !== null && sampleGrid(colors.photographWeights, grid, point) > 0.5;
     // In the relief palette, sand is more saturated than the gravel on which scrub grows.
     const grayness = isPhotograph ? 0 : blue / red;
-    const soilColor = mixColors(sourceColor, GRAVEL_COLOR, 0.6 * smoothstep(0.76, 0.85, grayness));
-    const scrub = texture.sampleScrub(point, smoothstep(0.64, 0.76, grayness));
+    const soilColor = mixColors(
+      sourceColor,
+      GRAVEL_COLOR,
+      0.6 * computeSmoothstep(0.76, 0.85, grayness),
+    );
+    const scrub = texture.sampleScrub(point, computeSmoothstep(0.64, 0.76, grayness));
     const roadColor = isPhotograph ? undefined : sampleRoad(point);
     const albedo = roadColor ?? mixColors(soilColor, SCRUB_COLOR, scrub.coverage);
 
     const irradiance = sampleGrid(cascade.irradiance, grid, point) + texture.sampleRipples(point);
     const clearanceCells = sampleGrid(cascade.shadowClearancesM, grid, point) / grid.cellSizeM;
     const sunVisibility =
-      smoothstep(-PENUMBRA_CELLS, PENUMBRA_CELLS, clearanceCells) *
+      computeSmoothstep(-PENUMBRA_CELLS, PENUMBRA_CELLS, clearanceCells) *
       (roadColor ? 1 : 1 - scrub.shadow);
     // The sky is brighter toward the sun, which keeps the relief visible inside shadows.
     const ambient =

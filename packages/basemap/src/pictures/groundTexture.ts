@@ -1,7 +1,7 @@
 // Procedural detail below the resolution of the survey. It changes the shading, never the heights.
 import alea from "alea";
 import { createNoise2D } from "simplex-noise";
-import { smoothstep } from "../grid/interpolation";
+import { computeSmoothstep } from "../grid/interpolation";
 import { computePointAtBearing } from "./localGrid";
 import type { LocalPoint, View } from "./types";
 
@@ -40,14 +40,14 @@ export function createGroundTexture({ camera, sunAzimuthDeg, seed }: View): Grou
     },
     sampleScrub({ eastM, northM }, density) {
       // Distant scrub is smaller than a pixel, and would only add noise.
-      const visibility = 1 - smoothstep(0, scrubRadiusM ** 2, eastM ** 2 + northM ** 2);
+      const visibility = 1 - computeSmoothstep(0, scrubRadiusM ** 2, eastM ** 2 + northM ** 2);
       if (density * visibility < MIN_SCRUB_DENSITY) return NO_SCRUB;
       const x = eastM / wavelengthM;
       const y = northM / wavelengthM;
       const threshold = 1.05 - 0.33 * density * visibility + 0.2 * sampleNoise(x / 22, y / 22);
       return {
-        coverage: smoothstep(threshold, threshold + 0.12, sampleNoise(x, y)),
-        shadow: smoothstep(
+        coverage: computeSmoothstep(threshold, threshold + 0.12, sampleNoise(x, y)),
+        shadow: computeSmoothstep(
           threshold,
           threshold + 0.25,
           sampleNoise(x + toSun.eastM, y + toSun.northM),

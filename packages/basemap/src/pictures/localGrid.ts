@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE, type LatLon } from "@slipface/shared/geo";
 import { blurGrid } from "../grid/blur";
-import { smoothstep } from "../grid/interpolation";
+import { computeSmoothstep } from "../grid/interpolation";
 import { computeMetersPerUnit, projectPosition, type MercatorGrid } from "../grid/mercator";
 import { createValidityMask } from "../grid/missingValues";
 import type { TerrainReader } from "../terrain/types";
@@ -76,6 +76,6 @@ export function readHeights(terrain: TerrainReader, grid: LocalGrid): Float32Arr
   if (!heightsM.includes(NaN)) return heightsM;
   const coverage = blurGrid(createValidityMask(heightsM), grid.size, MISSING_DATA_FEATHER_CELLS);
   return heightsM.map((heightM, index) =>
-    Number.isNaN(heightM) ? 0 : heightM * smoothstep(0.5, 1, coverage[index] ?? 0),
+    Number.isNaN(heightM) ? 0 : heightM * computeSmoothstep(0.5, 1, coverage[index] ?? 0),
   );
 }

@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from "@slipface/shared/geo";
-import { clamp, lerp } from "../grid/interpolation";
+import { clampValue, interpolateValue } from "../grid/interpolation";
 import { computePointAtBearing, type LocalGrid } from "./localGrid";
 
 type GridShape = Pick<LocalGrid, "size" | "cellSizeM">;
@@ -83,10 +83,10 @@ export function computeShadowClearancesM(
     const lineStart = (major.toSun > 0 ? size - 1 - step : step) * major.stride;
     const sunwardStart = lineStart + Math.sign(major.toSun) * major.stride;
     for (let offset = 0; offset < size; offset++) {
-      const diagonalOffset = clamp(offset + Math.sign(shiftCells), 0, size - 1);
+      const diagonalOffset = clampValue(offset + Math.sign(shiftCells), 0, size - 1);
       const straightTopM = shadowTopsM[sunwardStart + offset * minor.stride] ?? 0;
       const diagonalTopM = shadowTopsM[sunwardStart + diagonalOffset * minor.stride] ?? 0;
-      const shadowTopM = lerp(straightTopM, diagonalTopM, Math.abs(shiftCells)) - dropM;
+      const shadowTopM = interpolateValue(straightTopM, diagonalTopM, Math.abs(shiftCells)) - dropM;
       const index = lineStart + offset * minor.stride;
       const heightM = heightsM[index] ?? 0;
       clearancesM[index] = heightM - shadowTopM;

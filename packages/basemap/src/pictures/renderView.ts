@@ -1,6 +1,6 @@
 import type { Road } from "@slipface/catalog";
 import { EARTH_RADIUS_M } from "@slipface/shared/geo";
-import { lerp, smoothstep } from "../grid/interpolation";
+import { interpolateValue, computeSmoothstep } from "../grid/interpolation";
 import type { TerrainReader } from "../terrain/types";
 import {
   BLEND_START_RATIO,
@@ -43,7 +43,7 @@ function listDepthSteps(cascades: Cascade[], minDepthM: number): DepthStep[] {
   for (const [index, cascade] of cascades.entries()) {
     const nextCascade = cascades[index + 1] ?? cascade;
     for (; depthM < cascade.maxDepthM; depthM += DEPTH_STEP_CELLS * cascade.grid.cellSizeM) {
-      const nextWeight = smoothstep(BLEND_START_RATIO, 1, depthM / cascade.maxDepthM);
+      const nextWeight = computeSmoothstep(BLEND_START_RATIO, 1, depthM / cascade.maxDepthM);
       depthSteps.push({ depthM, cascade, nextCascade, nextWeight });
     }
   }
@@ -53,7 +53,11 @@ function listDepthSteps(cascades: Cascade[], minDepthM: number): DepthStep[] {
 function sampleHeightM({ cascade, nextCascade, nextWeight }: DepthStep, point: LocalPoint): number {
   const heightM = sampleGrid(cascade.heightsM, cascade.grid, point);
   if (nextWeight === 0) return heightM;
-  return lerp(heightM, sampleGrid(nextCascade.heightsM, nextCascade.grid, point), nextWeight);
+  return interpolateValue(
+    heightM,
+    sampleGrid(nextCascade.heightsM, nextCascade.grid, point),
+    nextWeight,
+  );
 }
 
 function sampleColor({ shadeGround }: Scene, step: DepthStep, point: LocalPoint): LinearColor {
@@ -99,7 +103,7 @@ function renderColumn(scene: Scene, column: number, pixels: Uint8ClampedArray): 
     const groundRow = projectRow(sampleHeightM(step, computeGroundPoint(step.depthM)), step.depthM);
     for (; row >= 0 && row >= groundRow; row--) {
       const fraction = (row - groundRow) / (previousRow - groundRow);
-      const depthM = lerp(step.depthM, previousDepthM, fraction);
+      const depthM = interpolateValue(step.depthM, previousDepthM, fraction);
       const color = sampleColor(scene, step, computeGroundPoint(depthM));
       writePixel(pixels, row * size.width + column, applyHaze(color, depthM, view));
     }

@@ -1,6 +1,6 @@
 import type { Road } from "@slipface/catalog";
 import { convertToLatLon } from "@slipface/shared/geo";
-import { clamp } from "../grid/interpolation";
+import { clampValue } from "../grid/interpolation";
 import { decodeColor } from "./color";
 import { computeColumn, computeRow, convertToLocalPoint, type LocalGrid } from "./localGrid";
 import type { LinearColor, LocalPoint, View } from "./types";
@@ -58,7 +58,7 @@ function isOnSegment(point: LocalPoint, { start, end, halfWidthM }: RoadSegment)
   const segmentNorthM = end.northM - start.northM;
   const eastM = point.eastM - start.eastM;
   const northM = point.northM - start.northM;
-  const fraction = clamp(
+  const fraction = clampValue(
     (eastM * segmentEastM + northM * segmentNorthM) / (segmentEastM ** 2 + segmentNorthM ** 2),
     0,
     1,

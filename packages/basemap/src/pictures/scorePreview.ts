@@ -1,4 +1,4 @@
-import { smoothstep } from "../grid/interpolation";
+import { computeSmoothstep } from "../grid/interpolation";
 import type { TerrainReader } from "../terrain/types";
 import { CHANNEL_COUNT, renderView } from "./renderView";
 import type { View } from "./types";
@@ -27,5 +27,5 @@ export function scorePreview(terrain: TerrainReader, view: View): number {
     }
   }
   const pixelCount = (height - firstRow) * height;
-  return (contrastSum / pixelCount) * (1 - smoothstep(0.3, 0.8, shadowCount / pixelCount));
+  return (contrastSum / pixelCount) * (1 - computeSmoothstep(0.3, 0.8, shadowCount / pixelCount));
 }

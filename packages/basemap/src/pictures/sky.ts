@@ -1,7 +1,7 @@
 import alea from "alea";
 import { createNoise2D, type NoiseFunction2D } from "simplex-noise";
 import { RADIANS_PER_DEGREE } from "@slipface/shared/geo";
-import { smoothstep } from "../grid/interpolation";
+import { computeSmoothstep } from "../grid/interpolation";
 import { MAX_DEPTH_M } from "./cascades";
 import { mixColors } from "./color";
 import type { LinearColor, View } from "./types";
@@ -46,7 +46,7 @@ export function createSkyShader({
     const upperColor = mixColors(
       lighting.lowerSkyColor,
       lighting.zenithColor,
-      smoothstep(0, 1.1, gradient),
+      computeSmoothstep(0, 1.1, gradient),
     );
     const clearColor = mixColors(upperColor, lighting.horizonColor, Math.exp(-4.5 * gradient));
 
@@ -57,8 +57,12 @@ export function createSkyShader({
       cloudX + 7,
       1.7 * cloudDepth + cloudShear * cloudX,
     );
-    const opacity = cloudCover * smoothstep(0.4 - 0.6 * cloudCover, 0.8, density);
-    return mixColors(clearColor, lighting.cloudColor, opacity * smoothstep(0, 0.3, altitude));
+    const opacity = cloudCover * computeSmoothstep(0.4 - 0.6 * cloudCover, 0.8, density);
+    return mixColors(
+      clearColor,
+      lighting.cloudColor,
+      opacity * computeSmoothstep(0, 0.3, altitude),
+    );
   };
 }
 
@@ -72,5 +76,9 @@ export function applyHaze(
   // Haze starts at the origin, so that a long lens shows the place as clearly as a short one.
   const transmittance = Math.exp(-Math.max(depthM - camera.distanceM, 0) / hazeDepthM);
   const hazyColor = mixColors(lighting.hazeColor, color, transmittance);
-  return mixColors(hazyColor, lighting.horizonColor, smoothstep(0.2, 1, depthM / MAX_DEPTH_M));
+  return mixColors(
+    hazyColor,
+    lighting.horizonColor,
+    computeSmoothstep(0.2, 1, depthM / MAX_DEPTH_M),
+  );
 }

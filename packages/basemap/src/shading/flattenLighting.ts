@@ -1,6 +1,6 @@
 import { allocateValues } from "../grid/arena";
 import { blurGrid } from "../grid/blur";
-import { clamp, lerp, smoothstep } from "../grid/interpolation";
+import { clampValue, interpolateValue, computeSmoothstep } from "../grid/interpolation";
 import type { GroundColors } from "../terrain/types";
 import { convertToSlope, getSlope, type Gradients } from "./surface";
 
@@ -42,11 +42,11 @@ export function flattenLighting(
   const sandWeights = allocateValues(luminances.length);
   for (let index = 0; index < luminances.length; index++) {
     const meanLuminance = meanLuminances[index] ?? 0;
-    const sandWeight = smoothstep(ROCK_LUMINANCE, SAND_LUMINANCE, meanLuminance);
-    const slopeWeight = smoothstep(LEVEL_SLOPE, DUNE_SLOPE, getSlope(gradients, index));
+    const sandWeight = computeSmoothstep(ROCK_LUMINANCE, SAND_LUMINANCE, meanLuminance);
+    const slopeWeight = computeSmoothstep(LEVEL_SLOPE, DUNE_SLOPE, getSlope(gradients, index));
     const weight = FLATTENING_STRENGTH * sandWeight * slopeWeight * (photographWeights[index] ?? 0);
     const fullGain = meanLuminance / Math.max(1, luminances[index] ?? 0);
-    const gain = lerp(1, clamp(fullGain, 1 / MAX_GAIN, MAX_GAIN), weight);
+    const gain = interpolateValue(1, clampValue(fullGain, 1 / MAX_GAIN, MAX_GAIN), weight);
     red[index] = (red[index] ?? 0) * gain;
     green[index] = (green[index] ?? 0) * gain;
     blue[index] = (blue[index] ?? 0) * gain;

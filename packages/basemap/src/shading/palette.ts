@@ -1,4 +1,4 @@
-import { clamp, lerp } from "../grid/interpolation";
+import { clampValue, interpolateValue } from "../grid/interpolation";
 
 /** An sRGB color with channels from 0 to 255. */
 export interface Color {
@@ -37,11 +37,11 @@ export function getReliefColor(reflectance: number): Color {
   for (const upper of REFLECTANCE_STOPS) {
     if (reflectance < upper.reflectance) {
       const range = upper.reflectance - lower.reflectance;
-      const fraction = clamp((reflectance - lower.reflectance) / range, 0, 1);
+      const fraction = clampValue((reflectance - lower.reflectance) / range, 0, 1);
       return {
-        red: lerp(lower.color.red, upper.color.red, fraction),
-        green: lerp(lower.color.green, upper.color.green, fraction),
-        blue: lerp(lower.color.blue, upper.color.blue, fraction),
+        red: interpolateValue(lower.color.red, upper.color.red, fraction),
+        green: interpolateValue(lower.color.green, upper.color.green, fraction),
+        blue: interpolateValue(lower.color.blue, upper.color.blue, fraction),
       };
     }
     lower = upper;

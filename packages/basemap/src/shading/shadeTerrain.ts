@@ -1,4 +1,4 @@
-import { clamp, lerp } from "../grid/interpolation";
+import { clampValue, interpolateValue } from "../grid/interpolation";
 import { computeGroundResolutionM, expandGrid, type MercatorGrid } from "../grid/mercator";
 import type { GroundColors, TerrainReader } from "../terrain/types";
 import { flattenLighting } from "./flattenLighting";
@@ -39,8 +39,10 @@ function shadeChannel(
   slipFaceOpacity: number,
 ): number {
   const shaded =
-    tone > 0 ? lerp(ground, tint.highlight, tone) : lerp(ground, ground * tint.shadowFactor, -tone);
-  return lerp(shaded, ground * tint.slipFaceFactor, slipFaceOpacity);
+    tone > 0
+      ? interpolateValue(ground, tint.highlight, tone)
+      : interpolateValue(ground, ground * tint.shadowFactor, -tone);
+  return interpolateValue(shaded, ground * tint.slipFaceFactor, slipFaceOpacity);
 }
 
 /** Shades `colors`, and returns the pixels inside the margin as interleaved RGB. */
@@ -71,7 +73,7 @@ function composePixels(
  * pixel has the same color in any grid that contains it, and tiles have no seams.
  */
 export function shadeTerrain(terrain: TerrainReader, grid: MercatorGrid): Uint8ClampedArray {
-  const radiusPx = clamp(
+  const radiusPx = clampValue(
     Math.round(BLUR_RADIUS / grid.pixelSize),
     MIN_BLUR_RADIUS_PX,
     MAX_BLUR_RADIUS_PX,

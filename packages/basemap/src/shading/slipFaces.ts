@@ -1,5 +1,5 @@
 import { allocateValues } from "../grid/arena";
-import { smoothstep } from "../grid/interpolation";
+import { computeSmoothstep } from "../grid/interpolation";
 import { convertToSlope, getSlope, type Gradients } from "./surface";
 
 /** Lidar resolves a slip face at its true angle; a coarser survey rounds it off. */
@@ -22,8 +22,9 @@ export function computeSlipFaceWeights(
     if (slope <= SURVEY_SLOPES.start) continue;
     const resolutionM = sourceResolutionsM[index] ?? 0;
     const { start, full } = resolutionM <= LIDAR_RESOLUTION_M ? LIDAR_SLOPES : SURVEY_SLOPES;
-    const detailWeight = 1 - smoothstep(FINE_RESOLUTION_M, COARSE_RESOLUTION_M, resolutionM);
-    weights[index] = smoothstep(start, full, slope) * detailWeight * (sandWeights?.[index] ?? 1);
+    const detailWeight = 1 - computeSmoothstep(FINE_RESOLUTION_M, COARSE_RESOLUTION_M, resolutionM);
+    weights[index] =
+      computeSmoothstep(start, full, slope) * detailWeight * (sandWeights?.[index] ?? 1);
   }
   return weights;
 }

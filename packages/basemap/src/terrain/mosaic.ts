@@ -1,5 +1,5 @@
 import { allocateValues } from "../grid/arena";
-import { smoothstep } from "../grid/interpolation";
+import { computeSmoothstep } from "../grid/interpolation";
 import type { MercatorGrid } from "../grid/mercator";
 import type { Pyramid } from "./pyramid";
 import { warpBands, warpFootprint } from "./warp";
@@ -43,7 +43,7 @@ function groupByResolution(pyramids: readonly Pyramid[]): Sheets[] {
 }
 
 /** Adds `values` * `weights` to `sums`. Null stands for 1 throughout. */
-function accumulate(
+function accumulateWeightedValues(
   sums: Float32Array,
   values: Float32Array | null,
   weights: Float32Array | null,
@@ -56,7 +56,11 @@ function accumulate(
 }
 
 /** Divides `sums` by `weightSums`, and marks the pixels beyond the edge of the data as missing. */
-function normalize(sums: Float32Array, weightSums: Float32Array, coverage: Float32Array): void {
+function divideByWeights(
+  sums: Float32Array,
+  weightSums: Float32Array,
+  coverage: Float32Array,
+): void {
   for (let index = 0; index < sums.length; index++) {
     const isCovered = (coverage[index] ?? 0) >= MIN_COVERAGE;
     sums[index] = isCovered ? (sums[index] ?? 0) / (weightSums[index] ?? 1) : Number.NaN;
@@ -72,8 +76,9 @@ function computeOpacities(
   const opacities = allocateValues(pixelCount);
   for (let index = 0; index < pixelCount; index++) {
     const edgeOpacity =
-      footprint === null ? 1 : smoothstep(EDGE_FOOTPRINT, 1, footprint[index] ?? 0);
-    const holeOpacity = coverage === null ? 1 : smoothstep(MIN_COVERAGE, 1, coverage[index] ?? 0);
+      footprint === null ? 1 : computeSmoothstep(EDGE_FOOTPRINT, 1, footprint[index] ?? 0);
+    const holeOpacity =
+      coverage === null ? 1 : computeSmoothstep(MIN_COVERAGE, 1, coverage[index] ?? 0);
     opacities[index] = edgeOpacity * holeOpacity;
   }
   return opacities;
@@ -91,20 +96,20 @@ function joinSheets(pyramids: readonly Pyramid[], grid: MercatorGrid): LayerPixe
   const footprintSums = allocateValues(pixelCount);
   for (const pyramid of pyramids) {
     const footprint = warpFootprint(pyramid, grid);
-    accumulate(footprintSums, footprint, null);
+    accumulateWeightedValues(footprintSums, footprint, null);
     const warped = warpBands(pyramid, grid);
     if (warped === null) continue;
     const weights =
       computeOpacities(footprint, null)?.map((opacity) => opacity + MIN_SHEET_WEIGHT) ?? null;
-    accumulate(coverageSums, warped.coverage, null);
-    accumulate(weightSums, warped.coverage, weights);
+    accumulateWeightedValues(coverageSums, warped.coverage, null);
+    accumulateWeightedValues(weightSums, warped.coverage, weights);
     for (const [bandIndex, values] of warped.bands.entries()) {
       const sums = (bands[bandIndex] ??= allocateValues(pixelCount));
-      accumulate(sums, values, weights);
+      accumulateWeightedValues(sums, values, weights);
     }
   }
   if (bands.length === 0) return null;
-  for (const sums of bands) normalize(sums, weightSums, coverageSums);
+  for (const sums of bands) divideByWeights(sums, weightSums, coverageSums);
   return { bands, opacities: computeOpacities(footprintSums, coverageSums) };
 }
 
@@ -112,7 +117,7 @@ function readSheet(pyramid: Pyramid, grid: MercatorGrid, isFeathered: boolean): 
   const warped = warpBands(pyramid, grid);
   if (warped === null) return null;
   const { bands, coverage } = warped;
-  if (coverage !== null) for (const values of bands) normalize(values, coverage, coverage);
+  if (coverage !== null) for (const values of bands) divideByWeights(values, coverage, coverage);
   return {
     bands,
     opacities: isFeathered ? computeOpacities(warpFootprint(pyramid, grid), coverage) : null,

@@ -1,6 +1,6 @@
 import { allocateValues } from "../grid/arena";
 import type { PixelTransform } from "../grid/georeference";
-import { lerp } from "../grid/interpolation";
+import { interpolateValue } from "../grid/interpolation";
 import type { MercatorGrid } from "../grid/mercator";
 import { sampleColumns, samplePoints, sampleRows } from "./bSpline";
 
@@ -30,14 +30,14 @@ function locateAllPixels(
       const bottomRight = locatePixel(right, bottom);
       for (let row = top; row < bottom; row++) {
         const rowFraction = (row - top) / (bottom - top);
-        const startColumn = lerp(topLeft.column, bottomLeft.column, rowFraction);
-        const endColumn = lerp(topRight.column, bottomRight.column, rowFraction);
-        const startRow = lerp(topLeft.row, bottomLeft.row, rowFraction);
-        const endRow = lerp(topRight.row, bottomRight.row, rowFraction);
+        const startColumn = interpolateValue(topLeft.column, bottomLeft.column, rowFraction);
+        const endColumn = interpolateValue(topRight.column, bottomRight.column, rowFraction);
+        const startRow = interpolateValue(topLeft.row, bottomLeft.row, rowFraction);
+        const endRow = interpolateValue(topRight.row, bottomRight.row, rowFraction);
         for (let column = left; column < right; column++) {
           const columnFraction = (column - left) / (right - left);
-          columns[row * width + column] = lerp(startColumn, endColumn, columnFraction);
-          rows[row * width + column] = lerp(startRow, endRow, columnFraction);
+          columns[row * width + column] = interpolateValue(startColumn, endColumn, columnFraction);
+          rows[row * width + column] = interpolateValue(startRow, endRow, columnFraction);
         }
       }
     }
@@ -53,7 +53,11 @@ function locateAlongAxis(pixelCount: number, locateIndex: (index: number) => num
     const startPosition = locateIndex(start);
     const endPosition = locateIndex(end);
     for (let index = start; index < end; index++) {
-      positions[index] = lerp(startPosition, endPosition, (index - start) / (end - start));
+      positions[index] = interpolateValue(
+        startPosition,
+        endPosition,
+        (index - start) / (end - start),
+      );
     }
   }
   return positions;

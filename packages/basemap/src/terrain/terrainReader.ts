@@ -1,5 +1,5 @@
 import { allocateValues } from "../grid/arena";
-import { lerp } from "../grid/interpolation";
+import { interpolateValue } from "../grid/interpolation";
 import type { MercatorGrid } from "../grid/mercator";
 import { DEFAULT_REFLECTANCE, getReliefColor } from "../shading/palette";
 import type { RasterKind } from "../sources/types";
@@ -21,7 +21,9 @@ function compositeBand(
     const value = values[index] ?? NaN;
     if (Number.isNaN(value)) continue;
     const base = target[index] ?? NaN;
-    target[index] = Number.isNaN(base) ? value : lerp(base, value, opacities[index] ?? 0);
+    target[index] = Number.isNaN(base)
+      ? value
+      : interpolateValue(base, value, opacities[index] ?? 0);
   }
 }
 

@@ -1,6 +1,6 @@
 import { blurGrid } from "../grid/blur";
 import { createPixelTransform, transformExtent, type PixelTransform } from "../grid/georeference";
-import { clamp } from "../grid/interpolation";
+import { clampValue } from "../grid/interpolation";
 import { computeGroundResolutionM, getGridExtent, type MercatorGrid } from "../grid/mercator";
 import {
   createValidityMask,
@@ -26,7 +26,7 @@ export interface WarpedBands {
 
 function selectLevel(pyramid: Pyramid, resolutionM: number): number {
   const level = Math.floor(Math.log2((MAX_ENLARGEMENT * resolutionM) / pyramid.resolutionM));
-  return clamp(level, 0, pyramid.levelCount - 1);
+  return clampValue(level, 0, pyramid.levelCount - 1);
 }
 
 /** Returns the transformation to the pixels of `level`, counted from `left` and `top`. */

@@ -3,7 +3,7 @@ import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import sharp, { type JpegOptions, type Sharp } from "sharp";
 import { runInArena } from "../grid/arena";
-import { lerp, smoothstep } from "../grid/interpolation";
+import { interpolateValue, computeSmoothstep } from "../grid/interpolation";
 import { projectBounds } from "../grid/mercator";
 import { getCellWindow, intersectWindows, type PixelWindow } from "../grid/pixelWindow";
 import { releaseBuffer } from "../grid/releaseBuffer";
@@ -38,7 +38,7 @@ function fadeEdges(
 ): void {
   function computeOpacities(start: number, length: number, boundsLength: number): Float32Array {
     return Float32Array.from({ length }, (_, index) =>
-      smoothstep(0, EDGE_FADE_PX, Math.min(start + index + 1, boundsLength - start - index)),
+      computeSmoothstep(0, EDGE_FADE_PX, Math.min(start + index + 1, boundsLength - start - index)),
     );
   }
   const columnOpacities = computeOpacities(
@@ -57,9 +57,17 @@ function fadeEdges(
       const opacity = (rowOpacities[row] ?? 0) * (columnOpacities[column] ?? 0);
       if (opacity === 1) continue;
       const offset = 3 * (row * window.width + column);
-      pixels[offset] = lerp(BACKGROUND_COLOR.red, pixels[offset] ?? 0, opacity);
-      pixels[offset + 1] = lerp(BACKGROUND_COLOR.green, pixels[offset + 1] ?? 0, opacity);
-      pixels[offset + 2] = lerp(BACKGROUND_COLOR.blue, pixels[offset + 2] ?? 0, opacity);
+      pixels[offset] = interpolateValue(BACKGROUND_COLOR.red, pixels[offset] ?? 0, opacity);
+      pixels[offset + 1] = interpolateValue(
+        BACKGROUND_COLOR.green,
+        pixels[offset + 1] ?? 0,
+        opacity,
+      );
+      pixels[offset + 2] = interpolateValue(
+        BACKGROUND_COLOR.blue,
+        pixels[offset + 2] ?? 0,
+        opacity,
+      );
     }
   }
 }
