@@ -7,6 +7,9 @@ import { useTheme } from "../../providers/ThemeProvider";
 export function useIsMapDimmed(): boolean {
   const { isDark } = useTheme();
   const isDarkChosen = useAppStore("settings", ({ appearance }) => appearance === "dark");
-  const isNight = useAppStore("session", ({ nowMs }) => !isSunUp(nowMs, WEATHER_POINT));
-  return isDarkChosen || (isDark && isNight);
+  const isDarkAtNight = useAppStore(
+    "session",
+    ({ nowMs }) => isDark && !isSunUp(nowMs, WEATHER_POINT),
+  );
+  return isDarkChosen || isDarkAtNight;
 }
